@@ -1,0 +1,6 @@
+export const MAX_NAME_LENGTH = 60
+export const MAX_COLLEGE_NAME_LENGTH = 100
+export const MAX_CLASSES_PER_YEAR = 30
+export const MAX_CATEGORIES_PER_COURSE = 20
+export const MAX_SCORES_PER_COURSE = 200
+export const MAX_DREAM_COLLEGES = 100

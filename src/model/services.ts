@@ -1,0 +1,24 @@
+import type { ThemePreference } from './preferences'
+
+export type SqlValue = string | number | null
+
+/** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
+export interface Database {
+  execAsync(sql: string): Promise<void>
+  runAsync(sql: string, parameters: SqlValue[]): Promise<unknown>
+  getAllAsync<Row>(sql: string): Promise<Row[]>
+}
+
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>
+  setItem(key: string, value: string): Promise<void>
+}
+
+/** Everything outside the JavaScript runtime. Each entry point builds one and passes it to `App`. */
+export interface AppServices {
+  openDatabase(): Promise<Database>
+  keyValueStorage: KeyValueStorage
+  /** Applies the theme to native views such as the keyboard and the share sheet. */
+  setNativeTheme(theme: ThemePreference): void
+}

@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native'
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/layout'
+import { useTheme } from '../theme/ThemeProvider'
+import { Icon, type IconGlyph } from './Icon'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+const TRACK_PADDING = 3
+
+export interface SegmentOption<Value> {
+  value: Value
+  label: string
+  spokenLabel?: string
+  icon?: IconGlyph
+}
+
+interface Props<Value> {
+  label: string
+  options: readonly SegmentOption<Value>[]
+  value: Value
+  onChange: (value: Value) => void
+}
+
+export function SegmentedControl<Value>({ label, options, value, onChange }: Props<Value>) {
+  const { colors } = useTheme()
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value
+        const foreground = isSelected ? 'onAccent' : 'textMuted'
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-label={option.spokenLabel ?? option.label}
+            aria-checked={isSelected}
+            onPress={() => {
+              if (!isSelected) onChange(option.value)
+            }}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, isSelected && { backgroundColor: colors.accent }]}>
+              {option.icon && <Icon name={option.icon} size={12} color={foreground} />}
+              <Text variant="footnoteMedium" color={foreground} numberOfLines={1} isCompact>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: RADII.input },
+  segment: { flex: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: TRACK_PADDING },
+  thumb: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    borderRadius: RADII.input - TRACK_PADDING,
+  },
+})
