@@ -1,0 +1,110 @@
+import { memo, type Ref } from 'react'
+import { StyleSheet, View, type ViewInstance } from 'react-native'
+import { joinSpokenParts } from '../format/text'
+import { getCurrentGrade, getTargetGrade, isCountedInGpa } from '../gradebook/courseGrade'
+import { formatSpokenGrade, GradeChip, type GradeChipVariant } from '../gradebook/GradeChip'
+import type { Course } from '../model/course'
+import type { RuleSet } from '../model/ruleSet'
+import type { TermStatus } from '../model/term'
+import { LEVEL_LABELS } from '../rules/ruleLabels'
+import { RADII, SPACING } from '../theme/layout'
+import { useTheme } from '../theme/ThemeProvider'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+
+/** Connects a list of cells to the letter picker. */
+export interface CellSelection {
+  selectedCourseId: string | null
+  /** Attached to the selected cell, so that the screen can scroll it into view. */
+  selectedCellRef: Ref<ViewInstance>
+  /** Must have a stable identity: cells are memoized. */
+  onPressCell: (courseId: string) => void
+}
+
+interface Props {
+  course: Course
+  ruleSet: RuleSet
+  termName: string
+  termStatus: TermStatus
+  /** The term is before the current one, so a missing grade is flagged. */
+  isPastTerm?: boolean
+  /** The course has another level than its row. */
+  hasLevelTag?: boolean
+  isSelected: boolean
+  width?: number
+  onPress: (courseId: string) => void
+  ref?: Ref<ViewInstance>
+}
+
+export const GradeCell = memo(function GradeCell({
+  course,
+  ruleSet,
+  termName,
+  termStatus,
+  isPastTerm,
+  hasLevelTag,
+  isSelected,
+  width,
+  onPress,
+  ref,
+}: Props) {
+  const { colors } = useTheme()
+  const grade =
+    termStatus === 'planned' ? getTargetGrade(course, ruleSet) : getCurrentGrade(course, ruleSet)
+  const isMissing = isPastTerm && !grade && isCountedInGpa(course)
+
+  function getVariant(): GradeChipVariant {
+    if (isSelected) return 'selected'
+    if (termStatus === 'planned') return 'target'
+    if (termStatus === 'locked') return 'locked'
+    if (isMissing) return 'missing'
+    return grade && isCountedInGpa(course) ? 'filled' : 'muted'
+  }
+
+  const spokenLabel = joinSpokenParts(
+    course.name,
+    termName,
+    isMissing ? 'grade missing' : formatSpokenGrade(grade),
+    hasLevelTag && LEVEL_LABELS[course.level],
+    termStatus === 'locked' && 'locked',
+  )
+  return (
+    <Touchable
+      aria-label={spokenLabel}
+      aria-selected={isSelected}
+      onPress={() => onPress(course.id)}
+    >
+      <View ref={ref} collapsable={false}>
+        <GradeChip
+          grade={grade}
+          variant={getVariant()}
+          isEditable={termStatus !== 'locked'}
+          width={width}
+        />
+      </View>
+      {hasLevelTag && (
+        <Text
+          variant="caption"
+          color="secondary"
+          isCompact
+          style={[styles.levelTag, { backgroundColor: colors.secondaryMuted }]}
+        >
+          {course.level === 'dual' ? 'Dual' : LEVEL_LABELS[course.level].slice(0, 3)}
+        </Text>
+      )}
+    </Touchable>
+  )
+})
+
+const styles = StyleSheet.create({
+  levelTag: {
+    position: 'absolute',
+    top: -SPACING.xs,
+    right: 0,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.full,
+    overflow: 'hidden',
+    fontSize: 10,
+    lineHeight: 13,
+  },
+})

@@ -1,0 +1,50 @@
+import { formatDecimal, formatFixed, formatGpa } from '../format/numbers'
+import type { GpaKind } from '../model/goal'
+import { GradientCard } from '../ui/Gradient'
+import { Column, Row } from '../ui/Stack'
+import { Text } from '../ui/Text'
+import type { Gpa } from './calculateGpa'
+
+/** Two decimals, or more where the sum has them, so that the division on screen is exact. */
+export function formatPointTotal(points: number): string {
+  const exactText = formatDecimal(points)
+  const roundedText = formatFixed(points, 2)
+  return exactText.length > roundedText.length ? exactText : roundedText
+}
+
+export function GpaEquationCard({ gpa, kind }: { gpa: Gpa; kind: GpaKind }) {
+  const points = formatPointTotal(gpa.points[kind])
+  const credits = formatDecimal(gpa.credits)
+  const result = formatGpa(gpa[kind])
+  return (
+    <GradientCard
+      accessible
+      aria-label={`${points} total points divided by ${credits} credits is ${result}`}
+    >
+      <Row wrap justify="space-between">
+        <Operand value={points} label="total points" />
+        <Text variant="subheading" color="onGradientMuted">
+          ÷
+        </Text>
+        <Operand value={credits} label={credits === '1' ? 'credit' : 'credits'} />
+        <Text variant="subheading" color="onGradientMuted">
+          =
+        </Text>
+        <Operand value={result} label={`from ${formatFixed(gpa[kind], 4)}`} />
+      </Row>
+    </GradientCard>
+  )
+}
+
+function Operand({ value, label }: { value: string; label: string }) {
+  return (
+    <Column align="center">
+      <Text variant="heading" color="onGradient" isCompact>
+        {value}
+      </Text>
+      <Text variant="caption" color="onGradientMuted" isCompact>
+        {label}
+      </Text>
+    </Column>
+  )
+}

@@ -1,0 +1,46 @@
+import { formatPoints } from '../format/numbers'
+import type { Level } from '../model/course'
+import type { RuleSet, Scale } from '../model/ruleSet'
+import { formatLetter } from './letterLabels'
+import { listCutoffs } from './letters'
+import { getLevelBonus, isBonusLetter } from './points'
+import type { RulePreset } from './ruleSets'
+
+export const LEVEL_LABELS: Record<Level, string> = {
+  regular: 'Regular',
+  honors: 'Honors',
+  ap: 'AP',
+  ib: 'IB',
+  dual: 'Dual',
+}
+
+export const SCALE_LABELS: Record<Scale, string> = { '10pt': '10-point', '7pt': '7-point' }
+
+export function describePreset({ scale, plusMinus }: RulePreset): string {
+  return `${SCALE_LABELS[scale]}, ${plusMinus ? 'plus and minus' : 'whole letters'}`
+}
+
+/** Returns for example ["Honors +0.5", "AP +1.0"]. IB and dual appear only if they differ from AP. */
+export function describeBonuses(ruleSet: RuleSet): string[] {
+  const otherLevels = (['ib', 'dual'] as const).filter(
+    (level) => getLevelBonus(level, ruleSet) !== ruleSet.apBonus,
+  )
+  const levels: Level[] = ['honors', 'ap', ...otherLevels]
+  return levels.map(
+    (level) => `${LEVEL_LABELS[level]} +${formatPoints(getLevelBonus(level, ruleSet))}`,
+  )
+}
+
+export function describeCap({ weightedCap }: RuleSet): string {
+  return weightedCap === null ? 'no cap' : `cap ${formatPoints(weightedCap)}`
+}
+
+/** Returns null when every passing letter earns the bonus. */
+export function describeBonusLimit(ruleSet: RuleSet): string | null {
+  const firstWithoutBonus = listCutoffs(ruleSet).find(
+    ({ letter }) => !isBonusLetter(letter, ruleSet),
+  )
+  return firstWithoutBonus
+    ? `no bonus for ${formatLetter(firstWithoutBonus.letter)} or lower`
+    : null
+}

@@ -1,0 +1,20 @@
+import { SCHOOL_YEARS, type SchoolYear } from '../model/term'
+import { OptionCard } from '../ui/OptionCard'
+import { formatGradeLevel, YEAR_NAMES } from './termLabels'
+
+interface Props {
+  value: SchoolYear
+  onChange: (year: SchoolYear) => void
+}
+
+export function GradeLevelOptions({ value, onChange }: Props) {
+  return SCHOOL_YEARS.map((year) => (
+    <OptionCard
+      key={year}
+      title={formatGradeLevel(year)}
+      subtitle={`${YEAR_NAMES[year]} year`}
+      isSelected={year === value}
+      onPress={() => onChange(year)}
+    />
+  ))
+}
