@@ -1,0 +1,75 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack'
+import { useReducedMotion } from 'react-native-reanimated'
+import type { RootStackParams } from '../model/routes'
+import { GpaBreakdownScreen } from '../screens/GpaBreakdownScreen'
+import { GradingRulesScreen } from '../screens/GradingRulesScreen'
+import { OnboardingScreen } from '../screens/OnboardingScreen'
+import { SchoolYearScreen } from '../screens/SchoolYearScreen'
+import { SettingsScreen } from '../screens/SettingsScreen'
+import { SetupScreen } from '../screens/SetupScreen'
+import { useAppState } from '../state/storeContext'
+import { useTheme } from '../theme/ThemeProvider'
+import { TYPOGRAPHY } from '../theme/typography'
+import { TabNavigator } from './TabNavigator'
+
+const Stack = createNativeStackNavigator<RootStackParams>()
+
+const NO_HEADER = { headerShown: false }
+
+export function RootStack() {
+  const { colors } = useTheme()
+  const stage = useAppState((state) => state.setupStage)
+  const { fontFamily, fontSize } = TYPOGRAPHY.title
+  const screenOptions: NativeStackNavigationOptions = {
+    animation: useReducedMotion() ? 'none' : 'default',
+    headerBackButtonDisplayMode: 'minimal',
+    // The iOS back menu can skip several screens, which would bypass LeaveGuard.
+    headerBackButtonMenuEnabled: false,
+    headerShadowVisible: false,
+    headerTintColor: colors.accent,
+    headerTitleAlign: 'center',
+    // The font file is already bold. A bold fontWeight would make Android use the system font.
+    headerTitleStyle: { fontFamily, fontSize, fontWeight: 'normal', color: colors.text },
+  }
+
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      {stage === 'onboarding' && (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} options={NO_HEADER} />
+      )}
+      {stage === 'grid' && (
+        <Stack.Screen name="Setup" component={SetupScreen} options={NO_HEADER} />
+      )}
+      {stage === 'complete' && (
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigator}
+          options={{ ...NO_HEADER, title: 'Capward' }}
+        />
+      )}
+      {(stage === 'grid' || stage === 'complete') && (
+        <Stack.Group>
+          <Stack.Screen
+            name="GpaBreakdown"
+            component={GpaBreakdownScreen}
+            options={{ title: 'How we got this' }}
+          />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen
+            name="GradingRules"
+            component={GradingRulesScreen}
+            options={{ title: 'Grading rules' }}
+          />
+          <Stack.Screen
+            name="SchoolYear"
+            component={SchoolYearScreen}
+            options={{ title: 'School year' }}
+          />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  )
+}

@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import type { TabParams } from '../model/routes'
+import { GradesScreen } from '../screens/GradesScreen'
+import { HomeScreen } from '../screens/HomeScreen'
+import { FloatingTabBar } from './FloatingTabBar'
+
+const Tabs = createBottomTabNavigator<TabParams>()
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Grades" component={GradesScreen} />
+    </Tabs.Navigator>
+  )
+}

@@ -1,0 +1,60 @@
+import { useMemo, useState } from 'react'
+import { formatOptionalGpa } from '../format/numbers'
+import { formatCount } from '../format/text'
+import { buildGpaBreakdown } from '../gpa/gpaBreakdown'
+import { GpaEquationCard } from '../gpa/GpaEquationCard'
+import { GpaKindControl } from '../gpa/GpaKindControl'
+import { GpaStepsCard } from '../gpa/GpaStepsCard'
+import { TermBreakdownTable } from '../gpa/TermBreakdownTable'
+import type { GpaKind } from '../model/goal'
+import { useRecord } from '../state/useRecord'
+import { ListCard } from '../ui/Card'
+import { ListRow } from '../ui/ListRow'
+import { Screen } from '../ui/Screen'
+import { Text } from '../ui/Text'
+import { NoGradesState } from './containers/NoGradesState'
+
+/** How We Got This. */
+export function GpaBreakdownScreen() {
+  const record = useRecord()
+  const [kind, setKind] = useState<GpaKind>('weighted')
+  const { termResults, currentGpa, transcriptGpa } = useMemo(
+    () => buildGpaBreakdown(record),
+    [record],
+  )
+  const latestFirstResults = termResults.filter(({ term }) => term.courses.length > 0).reverse()
+
+  return (
+    <Screen>
+      <GpaKindControl value={kind} onChange={setKind} />
+      {currentGpa ? (
+        <GpaEquationCard gpa={currentGpa} kind={kind} />
+      ) : (
+        <NoGradesState message="With your first grade, every step of the math shows up here." />
+      )}
+      <GpaStepsCard ruleSet={record.ruleSet} kind={kind} />
+      {latestFirstResults.map((termResult) => (
+        <TermBreakdownTable
+          key={termResult.term.id}
+          termResult={termResult}
+          ruleSet={record.ruleSet}
+          kind={kind}
+          isCurrentTerm={termResult === termResults.at(-1)}
+        />
+      ))}
+      {currentGpa && (
+        <ListCard>
+          <ListRow
+            title="Transcript GPA"
+            subtitle={
+              transcriptGpa
+                ? `Locked terms only, ${formatCount(transcriptGpa.credits, 'credit')}`
+                : 'Lock a term to start your transcript'
+            }
+            trailing={<Text variant="subheading">{formatOptionalGpa(transcriptGpa?.[kind])}</Text>}
+          />
+        </ListCard>
+      )}
+    </Screen>
+  )
+}

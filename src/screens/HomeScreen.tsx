@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native'
+import { useMemo, useState } from 'react'
+import { ReportCardIllustration } from '../classes/ReportCardIllustration'
+import { formatClassCount, joinDetails } from '../format/text'
+import { listChartPoints } from '../gpa/chartLayout'
+import { buildGpaBreakdown } from '../gpa/gpaBreakdown'
+import { GpaChart } from '../gpa/GpaChart'
+import { CurrentClassList } from '../home/CurrentClassList'
+import { CurrentGpaCard } from '../home/CurrentGpaCard'
+import { useRecord } from '../state/useRecord'
+import { getTermFullName, YEAR_NAMES } from '../terms/termLabels'
+import { getCurrentTerm, hasCourses, listYearTerms } from '../terms/termQueries'
+import { Button } from '../ui/Button'
+import { EmptyState } from '../ui/EmptyState'
+import { IconButton } from '../ui/IconButton'
+import { Screen } from '../ui/Screen'
+import { TabTitle } from '../ui/ScreenTitle'
+import { SectionHeader } from '../ui/SectionHeader'
+import { ClassPickerSheet } from './containers/ClassPickerSheet'
+
+export function HomeScreen() {
+  const navigation = useNavigation()
+  const record = useRecord()
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const breakdown = useMemo(() => buildGpaBreakdown(record), [record])
+  const chartPoints = listChartPoints(breakdown.termResults)
+  const currentTerm = getCurrentTerm(record.terms)
+  const termResult = breakdown.termResults.at(-1)
+  const classCount = currentTerm.courses.length
+  const openGrades = () => navigation.navigate('Tabs', { screen: 'Grades' })
+
+  const header = (
+    <TabTitle
+      title={`${YEAR_NAMES[currentTerm.year]} year`}
+      subtitle={joinDetails(
+        getTermFullName(currentTerm),
+        classCount > 0 && formatClassCount(classCount),
+      )}
+    >
+      <IconButton
+        icon="settings-outline"
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </TabTitle>
+  )
+
+  return (
+    <Screen header={header}>
+      <CurrentGpaCard
+        breakdown={breakdown}
+        onOpenBreakdown={() => navigation.navigate('GpaBreakdown')}
+      />
+      {chartPoints.length > 0 && <GpaChart points={chartPoints} />}
+      {hasCourses(record.terms) && termResult ? (
+        <>
+          <SectionHeader title="This term" />
+          <CurrentClassList
+            termResult={termResult}
+            onPressCourse={openGrades}
+            onAddClasses={() => setIsPickerOpen(true)}
+          />
+        </>
+      ) : (
+        <EmptyState
+          illustration={<ReportCardIllustration />}
+          title="Start your report card"
+          message="Pick your classes, then tap in the grades. Everything stays on this phone."
+        >
+          <Button icon="add" label="Add your first class" onPress={() => setIsPickerOpen(true)} />
+        </EmptyState>
+      )}
+      {isPickerOpen && (
+        <ClassPickerSheet
+          year={currentTerm.year}
+          terms={listYearTerms(record.terms, currentTerm.year)}
+          onClose={() => setIsPickerOpen(false)}
+          onAdded={openGrades}
+        />
+      )}
+    </Screen>
+  )
+}

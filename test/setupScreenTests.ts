@@ -1,0 +1,30 @@
+import '@shopify/flash-list/jestSetup'
+import { format } from 'node:util'
+import { setUpTests } from 'react-native-reanimated'
+
+// Each mock here is the one that its library ships.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'))
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+)
+
+setUpTests()
+
+let consoleMessages = []
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 8, 12), doNotFake: ['nextTick', 'queueMicrotask'] })
+  consoleMessages = []
+  for (const method of ['warn', 'error']) {
+    jest
+      .spyOn(console, method)
+      .mockImplementation((...args) => consoleMessages.push(format(...args)))
+  }
+})
+
+// Any console warning or error fails the test that caused it.
+afterEach(() => {
+  expect(consoleMessages).toEqual([])
+})

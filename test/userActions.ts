@@ -1,0 +1,48 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+
+export function getButton(name) {
+  return screen.getByRole('button', { name })
+}
+
+export async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name }))
+}
+
+export async function pressRadio(name) {
+  await fireEvent.press(await screen.findByRole('radio', { name }))
+}
+
+export async function pressCheckbox(name) {
+  await fireEvent.press(await screen.findByRole('checkbox', { name }))
+}
+
+export async function openTab(name) {
+  await fireEvent.press(await screen.findByRole('tab', { name }))
+}
+
+export async function setSwitch(name, value) {
+  await fireEvent(screen.getByRole('switch', { name }), 'valueChange', value)
+}
+
+export async function typeText(label, text) {
+  await fireEvent.changeText(screen.getByLabelText(label), text)
+}
+
+export async function advanceTime(durationMs) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs))
+}
+
+/** The header is a native view, so this sends the event of its back button. */
+export async function navigateBack() {
+  const stackScreens = screen.container.queryAll(
+    (element) => element.props.onHeaderBackButtonClicked,
+  )
+  await act(() => stackScreens.at(-1).props.onHeaderBackButtonClicked())
+}
+
+/** Reports a size to the topmost virtualized list, which then renders past its first rows. */
+export async function layOutList() {
+  const list = screen.container.queryAll((element) => element.props.getItemCount).at(-1)
+  await fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } })
+  await fireEvent(list, 'contentSizeChange', 390, 800)
+}
