@@ -7,10 +7,10 @@ import { toggleItem } from '../model/lists'
 import type { Term } from '../model/term'
 import { LEVEL_LABELS } from '../rules/ruleLabels'
 import { getTermName } from '../terms/termLabels'
-import { Button } from '../ui/Button'
 import { ListCard } from '../ui/Card'
 import { Chip } from '../ui/Chip'
 import { FieldError, FieldLabel } from '../ui/FieldText'
+import { FormButtons } from '../ui/FormButtons'
 import { FormTextField, FormToggleRow } from '../ui/FormFields'
 import { Notice } from '../ui/Notice'
 import { SegmentedControl } from '../ui/SegmentedControl'
@@ -137,12 +137,10 @@ export function ClassForm({ row, terms, onSubmit, onDelete }: Props) {
           subtitle="For example, a class you retook"
         />
       </ListCard>
-      <Row gap="md">
-        {lockedTerms.length < row.termCourses.length && (
-          <Button fill tone="danger" label="Delete" onPress={onDelete} />
-        )}
-        <Button fill label="Save" onPress={handleSubmit(onSubmit)} />
-      </Row>
+      <FormButtons
+        onSave={handleSubmit(onSubmit)}
+        onDelete={lockedTerms.length < row.termCourses.length ? onDelete : undefined}
+      />
     </>
   )
 }

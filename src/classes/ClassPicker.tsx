@@ -10,6 +10,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../theme/layout'
 import { AddRow } from '../ui/AddRow'
 import { Button } from '../ui/Button'
 import { Card, Divider } from '../ui/Card'
+import { ChipScroller } from '../ui/ChipScroller'
 import { FieldError } from '../ui/FieldText'
 import { playSelectionHaptic } from '../ui/haptics'
 import { SearchField } from '../ui/SearchField'
@@ -18,12 +19,13 @@ import { Row } from '../ui/Stack'
 import { Text } from '../ui/Text'
 import { TextButton } from '../ui/TextButton'
 import { createCustomOption, getOptionId, type CatalogEntry, type ClassOption } from './catalog'
-import type { Subject } from './catalogCourses'
+import { SUBJECTS, type Subject } from './catalogCourses'
 import { getDefaultCredits } from './classDefaults'
 import { ClassOptionRow } from './ClassOptionRow'
 import { LevelTag } from './LevelTag'
 import { listPickerSections, type PickerSection } from './pickerSections'
-import { SubjectFilter } from './SubjectFilter'
+
+const SUBJECT_OPTIONS = [null, ...SUBJECTS].map((value) => ({ value, label: value ?? 'All' }))
 
 interface Props {
   year: SchoolYear
@@ -88,7 +90,7 @@ export function ClassPicker({ year, terms, suggestions, onSubmit }: Props) {
         }}
       />
       <FieldError message={typedName?.error?.issues[0]?.message} />
-      <SubjectFilter value={subject} onChange={setSubject} />
+      <ChipScroller options={SUBJECT_OPTIONS} value={subject} onChange={setSubject} />
       <Card style={styles.listCard}>
         <BottomSheetSectionList<ClassOption, PickerSection>
           // A new key scrolls back to the top when the filter changes.

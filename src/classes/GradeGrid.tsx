@@ -35,8 +35,9 @@ export function GradeGrid({ terms, currentTerm, onPressClass, ...columnProps }: 
   )
 
   useEffect(() => {
-    if (selectedTermIndex >= 0)
+    if (selectedTermIndex >= 0) {
       scrollRef.current?.scrollTo({ x: Math.max(selectedTermIndex - 1, 0) * layout.columnWidth })
+    }
   }, [selectedTermIndex, layout.columnWidth])
 
   return (

@@ -11,3 +11,8 @@ export function parseDecimal(text: string): number | null {
   if (numeral === undefined || AMBIGUOUS_PATTERN.test(numeral)) return null
   return Number(numeral.replace(',', '.'))
 }
+
+/** Counts the digits after the decimal separator, trailing zeros included. */
+export function countDecimals(text: string): number {
+  return /[.,](\d+)/.exec(text)?.[1]?.length ?? 0
+}

@@ -2,9 +2,8 @@ import { StyleSheet, View } from 'react-native'
 import { formatPoints } from '../format/numbers'
 import type { GpaKind } from '../model/goal'
 import type { RuleSet } from '../model/ruleSet'
-import { formatLetter } from '../rules/letterLabels'
-import { getLetterPoints, listDistinctLetters } from '../rules/points'
-import { describeBonuses, describeBonusLimit } from '../rules/ruleLabels'
+import { listDistinctLetters } from '../rules/points'
+import { describeBonuses, describeBonusLimit, describeLetterPoints } from '../rules/ruleLabels'
 import { RADII } from '../theme/layout'
 import { useTheme } from '../theme/ThemeProvider'
 import { ListCard } from '../ui/Card'
@@ -19,9 +18,7 @@ function listSteps(ruleSet: RuleSet, kind: GpaKind) {
     details: listDistinctLetters(ruleSet)
       .reverse()
       .slice(0, EXAMPLE_LETTER_COUNT)
-      .map(
-        (letter) => `${formatLetter(letter)} is ${formatPoints(getLetterPoints(letter, ruleSet))}`,
-      ),
+      .map((letter) => describeLetterPoints(letter, ruleSet)),
   }
   const bonusStep = {
     title: 'Harder classes add a bonus',

@@ -52,3 +52,8 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   )
 }
+
+/** Keeps the first item of each key. */
+export function dedupeBy<Item>(items: readonly Item[], getKey: (item: Item) => unknown): Item[] {
+  return [...groupBy(items, getKey).values()].flatMap((group) => group.slice(0, 1))
+}

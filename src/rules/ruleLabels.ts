@@ -1,10 +1,11 @@
 import { formatPoints } from '../format/numbers'
 import type { Level } from '../model/course'
+import type { Letter } from '../model/letter'
 import type { RuleSet, Scale } from '../model/ruleSet'
 import { formatLetter } from './letterLabels'
 import { listCutoffs } from './letters'
-import { getLevelBonus, isBonusLetter } from './points'
-import type { RulePreset } from './ruleSets'
+import { getLetterPoints, getLevelBonus, isBonusLetter } from './points'
+import { DEFAULT_LETTER_POINTS, type RulePreset } from './ruleSets'
 
 export const LEVEL_LABELS: Record<Level, string> = {
   regular: 'Regular',
@@ -43,4 +44,22 @@ export function describeBonusLimit(ruleSet: RuleSet): string | null {
   return firstWithoutBonus
     ? `no bonus for ${formatLetter(firstWithoutBonus.letter)} or lower`
     : null
+}
+
+/** The bonuses, the cap and the bonus limit. */
+export function describeWeighting(ruleSet: RuleSet): string[] {
+  const bonusLimit = describeBonusLimit(ruleSet)
+  return [...describeBonuses(ruleSet), describeCap(ruleSet), ...(bonusLimit ? [bonusLimit] : [])]
+}
+
+export function describeLetterPoints(letter: Letter, ruleSet: RuleSet): string {
+  return `${formatLetter(letter)} is ${formatPoints(getLetterPoints(letter, ruleSet))}`
+}
+
+/** Up to two examples of letters whose points differ from the default table. */
+export function describeCustomPoints(ruleSet: RuleSet): string[] {
+  return listCutoffs(ruleSet)
+    .filter(({ letter }) => ruleSet.letterPoints[letter] !== DEFAULT_LETTER_POINTS[letter])
+    .slice(0, 2)
+    .map(({ letter }) => describeLetterPoints(letter, ruleSet))
 }

@@ -1,3 +1,4 @@
+import { PASSING_LETTERS } from '../model/letter'
 import type { RuleSet, Scale } from '../model/ruleSet'
 
 type LetterCutoffs = RuleSet['letterCutoffs']
@@ -67,4 +68,20 @@ export function createRuleSet(overrides: Partial<RuleSet> = {}): RuleSet {
 export function applyRulePreset(ruleSet: RuleSet, preset: RulePreset): RuleSet {
   if (ruleSet.scale === preset.scale && ruleSet.plusMinus === preset.plusMinus) return ruleSet
   return { ...ruleSet, ...preset, letterCutoffs: getDefaultCutoffs(preset) }
+}
+
+// prettier-ignore
+const SCALAR_SETTINGS = [
+  'scale', 'plusMinus', 'honorsBonus', 'apBonus', 'ibBonus', 'dualBonus', 'weightedCap', 'minBonusLetter',
+] as const
+
+/** The point table counts as one setting. Cutoffs do not count: they follow the preset. */
+export function countChangedSettings(previous: RuleSet, next: RuleSet): number {
+  const arePointsChanged = PASSING_LETTERS.some(
+    (letter) => previous.letterPoints[letter] !== next.letterPoints[letter],
+  )
+  return (
+    SCALAR_SETTINGS.filter((setting) => previous[setting] !== next[setting]).length +
+    Number(arePointsChanged)
+  )
 }

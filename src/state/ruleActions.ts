@@ -10,10 +10,11 @@ function commitRuleSet(store: AppStore, ruleSet: RuleSet): Promise<boolean> {
 export async function saveRuleSet(store: AppStore, ruleSet: RuleSet): Promise<boolean> {
   const previousRuleSet = store.getState().record.ruleSet
   const isSaved = await commitRuleSet(store, ruleSet)
-  if (isSaved)
+  if (isSaved) {
     showToast(store, {
       message: 'Grading rules updated',
       onUndo: () => commitRuleSet(store, previousRuleSet),
     })
+  }
   return isSaved
 }

@@ -38,7 +38,7 @@ export function Chip({
     >
       <View style={[styles.chip, { backgroundColor: colors[background] }]}>
         {icon && <Icon name={icon} size={14} color={foreground} />}
-        <Text variant="footnoteMedium" color={foreground} numberOfLines={1}>
+        <Text variant="footnoteMedium" color={foreground} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -47,7 +47,13 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  touchTarget: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: 250,
+    justifyContent: 'center',
+  },
+  label: { flexShrink: 1 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

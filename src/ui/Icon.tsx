@@ -13,5 +13,13 @@ interface Props {
 /** Decorative: the enclosing control carries the accessibility label. */
 export function Icon({ name, size = 20, color = 'text' }: Props) {
   const { colors } = useTheme()
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={{ lineHeight: size }}
+    />
+  )
 }

@@ -6,6 +6,7 @@ import { Text } from './Text'
 import { Touchable } from './Touchable'
 
 const TRACK_PADDING = 3
+const MAX_COLUMN_COUNT = 6
 
 export interface SegmentOption<Value> {
   value: Value
@@ -23,6 +24,9 @@ interface Props<Value> {
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: Props<Value>) {
   const { colors } = useTheme()
+  const rowCount = Math.ceil(options.length / MAX_COLUMN_COUNT)
+  // Rounded down, so that layout rounding never wraps the last segment of a row.
+  const flexBasis = `${Math.floor(99 / Math.ceil(options.length / rowCount))}%` as const
   return (
     <View
       role="radiogroup"
@@ -41,7 +45,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
             onPress={() => {
               if (!isSelected) onChange(option.value)
             }}
-            style={styles.segment}
+            style={[styles.segment, { flexBasis }]}
           >
             <View style={[styles.thumb, isSelected && { backgroundColor: colors.accent }]}>
               {option.icon && <Icon name={option.icon} size={12} color={foreground} />}
@@ -57,8 +61,8 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: RADII.input },
-  segment: { flex: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: TRACK_PADDING },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.input },
+  segment: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: TRACK_PADDING },
   thumb: {
     flexGrow: 1,
     flexDirection: 'row',

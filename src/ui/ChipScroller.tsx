@@ -1,16 +1,21 @@
 import { StyleSheet } from 'react-native'
-// This ScrollView cooperates with the pan gesture of the enclosing sheet on Android.
+// This ScrollView cooperates with the pan gesture of an enclosing sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler'
 import { SPACING } from '../theme/layout'
-import { Chip } from '../ui/Chip'
-import { SUBJECTS, type Subject } from './catalogCourses'
+import { Chip } from './Chip'
 
-interface Props {
-  value: Subject | null
-  onChange: (subject: Subject | null) => void
+interface Props<Value> {
+  options: readonly { value: Value; label: string }[]
+  value: Value
+  onChange: (value: Value) => void
 }
 
-export function SubjectFilter({ value, onChange }: Props) {
+/** A single-choice row of chips that scrolls from edge to edge. */
+export function ChipScroller<Value extends string | null>({
+  options,
+  value,
+  onChange,
+}: Props<Value>) {
   return (
     <ScrollView
       horizontal
@@ -19,13 +24,13 @@ export function SubjectFilter({ value, onChange }: Props) {
       style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
-      {[null, ...SUBJECTS].map((subject) => (
+      {options.map((option) => (
         <Chip
-          key={subject}
+          key={option.value}
           role="radio"
-          label={subject ?? 'All'}
-          isSelected={subject === value}
-          onPress={() => onChange(subject)}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
         />
       ))}
     </ScrollView>
