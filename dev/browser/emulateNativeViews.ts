@@ -12,8 +12,9 @@ const SWITCH_CSS = `
 
 /** A browser scrolls a clipped view to show a focused input. A phone never does. */
 function resetClippedViewScroll({ target }: Event) {
-  if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden')
+  if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden') {
     target.scrollTop = 0
+  }
 }
 
 /** Makes the browser's views behave like the phone's where the difference shows in the preview. */

@@ -10,8 +10,9 @@ export async function openPreviewDatabase(): Promise<Database> {
   const database = await platformServices.openDatabase()
   const record = globalThis.previewOptions?.record
   if (record) await seedDatabase(database, record)
-  if (hasFault('newerSchema'))
+  if (hasFault('newerSchema')) {
     await database.execAsync(`PRAGMA user_version = ${MIGRATIONS.length + 1}`)
+  }
 
   return {
     execAsync: (sql) => database.execAsync(sql),

@@ -11,8 +11,9 @@ function findChromiumPath(): string {
     directories
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find(existsSync)
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.')
+  }
   return executablePath
 }
 

@@ -28,8 +28,9 @@ async function captureScreenshots() {
   async function drainQueue() {
     for (let scenario = queue.shift(); scenario; scenario = queue.shift()) {
       try {
-        for (const warning of await captureScenario(browser, scenario, options))
+        for (const warning of await captureScenario(browser, scenario, options)) {
           scenarioNameByWarning.set(warning, scenario.name)
+        }
       } catch (error) {
         console.error(`Scenario ${scenario.name} failed: ${error}`)
         process.exitCode = 1
@@ -39,8 +40,9 @@ async function captureScreenshots() {
 
   await Promise.all(Array.from({ length: PARALLEL_PAGE_COUNT }, drainQueue))
   server.stop()
-  for (const [warning, name] of scenarioNameByWarning)
+  for (const [warning, name] of scenarioNameByWarning) {
     console.warn(`Console output in ${name}: ${warning}`)
+  }
 }
 
 void captureScreenshots()

@@ -29,7 +29,12 @@ export function openTab(name: string): Step {
 }
 
 export function typeText(label: string | RegExp, text: string): Step {
-  return (page) => findControl(page, label, 'textbox').fill(text)
+  return async (page) => {
+    const field = findControl(page, label, 'textbox')
+    // A number field selects its text shortly after it gains the focus.
+    await field.click({ delay: 100 })
+    await field.fill(text)
+  }
 }
 
 export function waitForText(text: string | RegExp): Step {

@@ -2,7 +2,9 @@ import { useState } from 'react'
 import { describeClass } from '../classes/classLabels'
 import { formatClassCount, joinSpokenParts } from '../format/text'
 import type { TermResult } from '../gpa/gpaBreakdown'
+import { describeFinalOutlook } from '../gradebook/finalExam'
 import { formatSpokenGrade, GradeChip } from '../gradebook/GradeChip'
+import type { RuleSet } from '../model/ruleSet'
 import { AddRow } from '../ui/AddRow'
 import { ListCard } from '../ui/Card'
 import { Icon } from '../ui/Icon'
@@ -12,12 +14,14 @@ const COLLAPSED_ROW_COUNT = 3
 
 interface Props {
   termResult: TermResult
+  ruleSet: RuleSet
   onPressCourse: (courseId: string) => void
   onAddClasses: () => void
 }
 
 export function CurrentClassList({
   termResult: { courseResults },
+  ruleSet,
   onPressCourse,
   onAddClasses,
 }: Props) {
@@ -30,7 +34,7 @@ export function CurrentClassList({
   return (
     <ListCard>
       {visibleResults.map(({ course, grade }) => {
-        const subtitle = describeClass(course)
+        const subtitle = describeFinalOutlook(course, ruleSet) ?? describeClass(course)
         return (
           <ListRow
             key={course.id}

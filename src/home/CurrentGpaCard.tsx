@@ -11,8 +11,11 @@ export function CurrentGpaCard({
   breakdown: { currentGpa, previousGpa, termResults },
   onOpenBreakdown,
 }: Props) {
-  if (!currentGpa)
+  const link = { label: 'How we got this', onPress: onOpenBreakdown }
+  if (termResults.every(({ courseResults }) => courseResults.length === 0)) {
     return <GpaSummaryCard gpa={null} note="Your GPA appears with your first grade." />
+  }
+  if (!currentGpa) return <GpaSummaryCard gpa={null} note="No grade counts yet" link={link} />
 
   const isCurrentTermGraded = Boolean(termResults.at(-1)?.gpa)
   return (
@@ -24,7 +27,7 @@ export function CurrentGpaCard({
           : null
       }
       note={joinDetails('Estimate', formatCount(currentGpa.credits, 'credit'))}
-      link={{ label: 'How we got this', onPress: onOpenBreakdown }}
+      link={link}
     />
   )
 }

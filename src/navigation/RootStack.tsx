@@ -4,12 +4,16 @@ import {
 } from '@react-navigation/native-stack'
 import { useReducedMotion } from 'react-native-reanimated'
 import type { RootStackParams } from '../model/routes'
+import { ClassDetailScreen } from '../screens/ClassDetailScreen'
+import { FinalExamScreen } from '../screens/FinalExamScreen'
 import { GpaBreakdownScreen } from '../screens/GpaBreakdownScreen'
 import { GradingRulesScreen } from '../screens/GradingRulesScreen'
+import { MatchSchoolScreen } from '../screens/MatchSchoolScreen'
 import { OnboardingScreen } from '../screens/OnboardingScreen'
 import { SchoolYearScreen } from '../screens/SchoolYearScreen'
 import { SettingsScreen } from '../screens/SettingsScreen'
 import { SetupScreen } from '../screens/SetupScreen'
+import { WrapUpScreen } from '../screens/WrapUpScreen'
 import { useAppState } from '../state/storeContext'
 import { useTheme } from '../theme/ThemeProvider'
 import { TYPOGRAPHY } from '../theme/typography'
@@ -56,6 +60,18 @@ export function RootStack() {
             name="GpaBreakdown"
             component={GpaBreakdownScreen}
             options={{ title: 'How we got this' }}
+          />
+          <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
+          <Stack.Screen
+            name="FinalExam"
+            component={FinalExamScreen}
+            options={{ title: 'Final exam' }}
+          />
+          <Stack.Screen name="WrapUp" component={WrapUpScreen} />
+          <Stack.Screen
+            name="MatchSchool"
+            component={MatchSchoolScreen}
+            options={{ title: 'Match my school' }}
           />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useMemo, useState, type ReactNode } from 'react'
 import { GridNotes } from '../classes/GridNotes'
 import { ReportCardIllustration } from '../classes/ReportCardIllustration'
@@ -7,6 +8,7 @@ import type { SchoolYear } from '../model/term'
 import { useRecord } from '../state/useRecord'
 import { formatGradeLevel } from '../terms/termLabels'
 import { getCurrentTerm, hasCourses, listYearTerms } from '../terms/termQueries'
+import { WrapUpLinks } from '../terms/WrapUpLinks'
 import { YearControl } from '../terms/YearControl'
 import { Button } from '../ui/Button'
 import { ListCard } from '../ui/Card'
@@ -22,6 +24,7 @@ import { useGradeEntry } from './containers/useGradeEntry'
 
 /** The Setup Grid. */
 export function GradesScreen({ footer }: { footer?: ReactNode }) {
+  const navigation = useNavigation()
   const record = useRecord()
   const [pickedYear, setPickedYear] = useState<SchoolYear | null>(null)
   const [isPickerOpen, setIsPickerOpen] = useState(false)
@@ -88,6 +91,10 @@ export function GradesScreen({ footer }: { footer?: ReactNode }) {
         </EmptyState>
       )}
       <GridNotes terms={terms} breakdown={breakdown} />
+      <WrapUpLinks
+        terms={terms}
+        onPressTerm={(termId) => navigation.navigate('WrapUp', { termId })}
+      />
       <SummerSessionCard year={year} />
       {pickerProps && <GridLetterPicker {...pickerProps} />}
       {isPickerOpen && (

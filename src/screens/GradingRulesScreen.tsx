@@ -2,10 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useEffect, useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { Keyboard } from 'react-native'
-import { formatOptionalGpa } from '../format/numbers'
 import { buildGpaBreakdown } from '../gpa/gpaBreakdown'
-import { GPA_KIND_LABELS } from '../gpa/gpaLabels'
-import { GPA_KINDS } from '../model/goal'
+import { GpaStats } from '../gpa/GpaStats'
 import type { RuleSet } from '../model/ruleSet'
 import { AdvancedRuleFields } from '../rules/AdvancedRuleFields'
 import { BasicRuleFields } from '../rules/BasicRuleFields'
@@ -19,8 +17,6 @@ import { Footnote } from '../ui/Footnote'
 import { GradientCard } from '../ui/Gradient'
 import { Notice } from '../ui/Notice'
 import { Screen } from '../ui/Screen'
-import { Row } from '../ui/Stack'
-import { Stat } from '../ui/Stat'
 import { LeaveGuard } from './containers/LeaveGuard'
 
 export function GradingRulesScreen() {
@@ -47,16 +43,7 @@ export function GradingRulesScreen() {
 
   const header = (
     <GradientCard>
-      <Row gap="md" align="stretch">
-        {GPA_KINDS.map((kind) => (
-          <Stat
-            key={kind}
-            isOnGradient
-            label={`Your ${GPA_KIND_LABELS[kind].toLowerCase()} GPA`}
-            value={formatOptionalGpa(draftGpa?.[kind])}
-          />
-        ))}
-      </Row>
+      <GpaStats isOnGradient labelPrefix="Your" gpa={draftGpa} />
     </GradientCard>
   )
   const footer = (

@@ -7,6 +7,9 @@ import { buildGpaBreakdown } from '../gpa/gpaBreakdown'
 import { GpaChart } from '../gpa/GpaChart'
 import { CurrentClassList } from '../home/CurrentClassList'
 import { CurrentGpaCard } from '../home/CurrentGpaCard'
+import { LockedTermNotice } from '../home/LockedTermNotice'
+import { useAppStore } from '../state/storeContext'
+import { setCurrentTerm } from '../state/termActions'
 import { useRecord } from '../state/useRecord'
 import { getTermFullName, YEAR_NAMES } from '../terms/termLabels'
 import { getCurrentTerm, hasCourses, listYearTerms } from '../terms/termQueries'
@@ -17,9 +20,11 @@ import { Screen } from '../ui/Screen'
 import { TabTitle } from '../ui/ScreenTitle'
 import { SectionHeader } from '../ui/SectionHeader'
 import { ClassPickerSheet } from './containers/ClassPickerSheet'
+import { HomeTools } from './containers/HomeTools'
 
 export function HomeScreen() {
   const navigation = useNavigation()
+  const store = useAppStore()
   const record = useRecord()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const breakdown = useMemo(() => buildGpaBreakdown(record), [record])
@@ -51,13 +56,18 @@ export function HomeScreen() {
         breakdown={breakdown}
         onOpenBreakdown={() => navigation.navigate('GpaBreakdown')}
       />
+      <LockedTermNotice
+        terms={record.terms}
+        onStartTerm={(termId) => setCurrentTerm(store, termId)}
+      />
       {chartPoints.length > 0 && <GpaChart points={chartPoints} />}
       {hasCourses(record.terms) && termResult ? (
         <>
           <SectionHeader title="This term" />
           <CurrentClassList
             termResult={termResult}
-            onPressCourse={openGrades}
+            ruleSet={record.ruleSet}
+            onPressCourse={(courseId) => navigation.navigate('ClassDetail', { courseId })}
             onAddClasses={() => setIsPickerOpen(true)}
           />
         </>
@@ -70,6 +80,7 @@ export function HomeScreen() {
           <Button icon="add" label="Add your first class" onPress={() => setIsPickerOpen(true)} />
         </EmptyState>
       )}
+      <HomeTools currentTermId={currentTerm.id} />
       {isPickerOpen && (
         <ClassPickerSheet
           year={currentTerm.year}

@@ -7,6 +7,7 @@ import { useAppStore } from '../state/storeContext'
 import { GradeLevelOptions } from '../terms/GradeLevelOptions'
 import { createTermChoice, TermSystemOptions } from '../terms/TermSystemOptions'
 import { Button } from '../ui/Button'
+import { Notice } from '../ui/Notice'
 import { Screen } from '../ui/Screen'
 import { StepTitle } from '../ui/ScreenTitle'
 import { StepProgress } from '../ui/StepProgress'
@@ -72,6 +73,12 @@ export function OnboardingScreen() {
             subtitle="Pick the closest. You can fine-tune it later."
           />
           <RulePresetOptions value={rulePreset} onChange={setRulePreset} />
+          <Notice
+            tone="accent"
+            icon="sparkles-outline"
+            title="Not sure?"
+            message="After you add grades, Match my school finds the rules from the GPA in your portal."
+          />
         </>
       )}
     </Screen>

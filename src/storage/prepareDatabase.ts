@@ -20,8 +20,9 @@ async function readSchemaVersion(database: Database): Promise<number> {
 /** Runs all pending migrations in one transaction, so that a failure leaves the file untouched. */
 export async function prepareDatabase(database: Database, migrations = MIGRATIONS): Promise<void> {
   const storedVersion = await readSchemaVersion(database)
-  if (storedVersion > migrations.length)
+  if (storedVersion > migrations.length) {
     throw new NewerSchemaError(storedVersion, migrations.length)
+  }
 
   if (storedVersion < migrations.length) {
     await runTransaction(database, async () => {

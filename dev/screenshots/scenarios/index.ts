@@ -1,14 +1,18 @@
 import type { Scenario } from '../scenario'
 import { GPA_SCENARIOS } from './gpa'
+import { GRADEBOOK_SCENARIOS } from './gradebook'
 import { GRID_SCENARIOS } from './grid'
 import { HOME_SCENARIOS } from './home'
 import { LAUNCH_SCENARIOS } from './launch'
 import { SETTINGS_SCENARIOS } from './settings'
+import { WRAP_UP_SCENARIOS } from './wrapUp'
 
 export const SCENARIOS: Scenario[] = [
   ...LAUNCH_SCENARIOS,
   ...GRID_SCENARIOS,
   ...HOME_SCENARIOS,
   ...GPA_SCENARIOS,
+  ...GRADEBOOK_SCENARIOS,
+  ...WRAP_UP_SCENARIOS,
   ...SETTINGS_SCENARIOS,
 ]

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { acceptsGradeInput } from '../../classes/classRows'
 import type { CellSelection } from '../../classes/GradeCell'
@@ -21,6 +22,7 @@ interface Props {
 
 /** The grid of `terms` with its class picker and class form. */
 export function EditableGrid({ year, terms, cellSelection, onOpenSheet }: Props) {
+  const navigation = useNavigation()
   const record = useRecord()
   const [editedClassId, setEditedClassId] = useState<string | null>(null)
   const [isPickerOpen, setIsPickerOpen] = useState(false)
@@ -39,6 +41,7 @@ export function EditableGrid({ year, terms, cellSelection, onOpenSheet }: Props)
   const handlePressCell = useStableCallback((courseId: string) => {
     const termCourse = getTermCourse(terms, courseId)
     if (acceptsGradeInput(termCourse)) cellSelection.onPressCell(courseId)
+    else if (termCourse.term.status === 'locked') navigation.navigate('ClassDetail', { courseId })
     else openClassForm(termCourse.course.classId)
   })
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { LetterPicker, type LetterPickerProps } from '../../classes/LetterPicker'
 import { useAppStore } from '../../state/storeContext'
 import { setCurrentTerm } from '../../state/termActions'
@@ -11,9 +12,21 @@ import { ListRow } from '../../ui/ListRow'
 export function GridLetterPicker(pickerProps: LetterPickerProps) {
   const store = useAppStore()
   const { terms } = useRecord()
-  const { term } = pickerProps.termCourse
+  const navigation = useNavigation()
+  const { term, course } = pickerProps.termCourse
 
   function renderShortcut() {
+    if (term.status === 'active') {
+      return (
+        <ListRow
+          title={
+            course.categories.length > 0 ? 'Open tests and homework' : 'Track tests and homework'
+          }
+          leading={<IconBadge icon="list-outline" />}
+          onPress={() => navigation.navigate('ClassDetail', { courseId: course.id })}
+        />
+      )
+    }
     if (term.id !== findNextTerm(terms)?.id) return null
     return (
       <ListRow

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native'
+import { ToolGrid, type Tool } from '../../home/ToolGrid'
+import { SectionHeader } from '../../ui/SectionHeader'
+
+export function HomeTools({ currentTermId }: { currentTermId: string }) {
+  const { navigate } = useNavigation()
+  const tools: Tool[] = [
+    { label: 'Final exam', icon: 'calculator-outline', onPress: () => navigate('FinalExam') },
+    {
+      label: 'Match my school',
+      icon: 'git-compare-outline',
+      onPress: () => navigate('MatchSchool'),
+    },
+    {
+      label: 'Wrap up term',
+      icon: 'lock-closed-outline',
+      onPress: () => navigate('WrapUp', { termId: currentTermId }),
+    },
+  ]
+  return (
+    <>
+      <SectionHeader title="Tools" />
+      <ToolGrid tools={tools} />
+    </>
+  )
+}
