@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
-import type { GpaKind } from './goal'
 
 export type TabParams = {
   Home: undefined
@@ -19,8 +18,8 @@ export type RootStackParams = {
   FinalExam: { courseId: string } | undefined
   WrapUp: { termId: string }
   MatchSchool: undefined
-  /** `upgradeGoal` starts the draft from the AP upgrades that reach that goal. */
-  WhatIf: { upgradeGoal: GpaKind } | undefined
+  /** `withUpgrades` starts the draft from the AP upgrades that reach the weighted goal. */
+  WhatIf: { withUpgrades: true } | undefined
   /** `shareText` is an untrusted link, or a message that contains one. */
   Compare: { shareText: string }
   Report: undefined

@@ -17,6 +17,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string
   /** Marks the field without a message, where the parent shows the message at full width. */
   isInvalid?: boolean
+  /** Looks like a centered figure, with a border only while focused or invalid. */
+  isFigure?: boolean
   variant?: TextVariant
   leading?: ReactNode
   trailing?: ReactNode
@@ -29,6 +31,7 @@ export function TextField({
   isNumeric,
   error,
   isInvalid = error !== undefined,
+  isFigure,
   variant = 'body',
   leading,
   trailing,
@@ -42,9 +45,13 @@ export function TextField({
   const Input = use(InsideSheetContext)
     ? (BottomSheetTextInput as unknown as typeof TextInput)
     : TextInput
-  const validBorderColor = isFocused ? colors.accent : colors.borderStrong
-  const borderColor = isInvalid ? colors.danger : validBorderColor
   const { fontFamily, fontSize } = TYPOGRAPHY[variant]
+
+  function getBorderColor(): string {
+    if (isInvalid) return colors.danger
+    if (isFocused) return colors.accent
+    return isFigure ? colors.surface : colors.borderStrong
+  }
 
   return (
     <Column gap="xs">
@@ -54,7 +61,7 @@ export function TextField({
         style={[
           styles.frame,
           isFocused && styles.focusedFrame,
-          { borderColor, backgroundColor: colors.surface },
+          { borderColor: getBorderColor(), backgroundColor: colors.surface },
         ]}
       >
         {leading}
@@ -76,7 +83,11 @@ export function TextField({
             setIsFocused(false)
             onBlur?.(event)
           }}
-          style={[styles.input, { fontFamily, fontSize, color: colors.text }]}
+          style={[
+            styles.input,
+            isFigure && styles.figureInput,
+            { fontFamily, fontSize, color: colors.text },
+          ]}
           {...inputProps}
         />
         {trailing}
@@ -94,6 +105,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.input,
   },
   focusedFrame: { paddingHorizontal: SPACING.md - 1, paddingVertical: 0, borderWidth: 2 },
+  figureInput: { textAlign: 'center' },
   // The frame shows the focus, so the input draws no outline of its own.
   input: {
     flex: 1,

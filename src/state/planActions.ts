@@ -1,0 +1,23 @@
+import type { GpaKind } from '../model/goal'
+import type { WhatIfDraft } from '../plan/plan'
+import { applyDraftToTerms } from '../plan/whatIfDraft'
+import type { AppStore } from './appStore'
+import { commitRecord, commitTerms } from './commit'
+import { showToast } from './toastActions'
+
+export function setGoalTarget(
+  store: AppStore,
+  kind: GpaKind,
+  targetGpa: number | null,
+): Promise<boolean> {
+  return commitRecord(store, (record) => ({
+    ...record,
+    goal: { ...record.goal, [`${kind}Target`]: targetGpa },
+  }))
+}
+
+export async function applyWhatIfDraft(store: AppStore, draft: WhatIfDraft): Promise<boolean> {
+  const isSaved = await commitTerms(store, (terms) => applyDraftToTerms(terms, draft))
+  if (isSaved) showToast(store, { message: 'Your plan is updated' })
+  return isSaved
+}
