@@ -28,6 +28,15 @@ export async function typeText(label, text) {
   await fireEvent.changeText(screen.getByLabelText(label), text)
 }
 
+export async function moveSlider(name, stopIndex) {
+  const [nativeSlider] = screen
+    .getByRole('slider', { name })
+    .queryAll((element) => element.type === 'RNCSlider')
+  await act(async () =>
+    nativeSlider.props.onRNCSliderValueChange({ nativeEvent: { value: stopIndex } }),
+  )
+}
+
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs))
 }

@@ -12,39 +12,42 @@ const TAB_ICONS = { Home: 'home', Grades: 'grid', Plan: 'flag', Schools: 'school
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const { colors } = useTheme()
-  const surface = {
-    bottom: useBottomInset(),
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-  }
+  const bottom = useBottomInset()
+  const underlay = { height: bottom + TAB_BAR_HEIGHT / 2, backgroundColor: colors.background }
+  const surface = { bottom, backgroundColor: colors.surface, borderColor: colors.border }
 
   return (
-    <View role="tablist" style={[styles.bar, surface, getFloatingShadow(colors)]}>
-      {state.routes.map(({ key, name }, index) => {
-        const isSelected = index === state.index
-        const icon = TAB_ICONS[name as keyof TabParams]
-        const color = isSelected ? 'onAccent' : 'textMuted'
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-label={name}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, isSelected && { backgroundColor: colors.accent }]}
-          >
-            <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
-            <Text variant="caption" color={color} numberOfLines={1} isCompact>
-              {name}
-            </Text>
-          </Touchable>
-        )
-      })}
-    </View>
+    <>
+      <View style={[styles.underlay, underlay]} />
+      <View role="tablist" style={[styles.bar, surface, getFloatingShadow(colors)]}>
+        {state.routes.map(({ key, name }, index) => {
+          const isSelected = index === state.index
+          const icon = TAB_ICONS[name as keyof TabParams]
+          const color = isSelected ? 'onAccent' : 'textMuted'
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-label={name}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, isSelected && { backgroundColor: colors.accent }]}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
+              <Text variant="caption" color={color} numberOfLines={1} isCompact>
+                {name}
+              </Text>
+            </Touchable>
+          )
+        })}
+      </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
+  // Hides the content that would otherwise scroll past below the bar.
+  underlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: {
     position: 'absolute',
     left: SPACING.md,

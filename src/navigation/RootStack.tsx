@@ -13,6 +13,7 @@ import { OnboardingScreen } from '../screens/OnboardingScreen'
 import { SchoolYearScreen } from '../screens/SchoolYearScreen'
 import { SettingsScreen } from '../screens/SettingsScreen'
 import { SetupScreen } from '../screens/SetupScreen'
+import { WhatIfScreen } from '../screens/WhatIfScreen'
 import { WrapUpScreen } from '../screens/WrapUpScreen'
 import { useAppState } from '../state/storeContext'
 import { useTheme } from '../theme/ThemeProvider'
@@ -72,6 +73,12 @@ export function RootStack() {
             name="MatchSchool"
             component={MatchSchoolScreen}
             options={{ title: 'Match my school' }}
+          />
+          <Stack.Screen
+            name="WhatIf"
+            component={WhatIfScreen}
+            // On iOS 26 the back swipe starts anywhere by default, which competes with the sliders.
+            options={{ title: 'What if', fullScreenGestureEnabled: false }}
           />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen

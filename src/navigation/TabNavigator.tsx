@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { TabParams } from '../model/routes'
 import { GradesScreen } from '../screens/GradesScreen'
 import { HomeScreen } from '../screens/HomeScreen'
+import { PlanScreen } from '../screens/PlanScreen'
 import { FloatingTabBar } from './FloatingTabBar'
 
 const Tabs = createBottomTabNavigator<TabParams>()
@@ -14,6 +15,7 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Grades" component={GradesScreen} />
+      <Tabs.Screen name="Plan" component={PlanScreen} />
     </Tabs.Navigator>
   )
 }

@@ -1,12 +1,12 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { formatOptionalGpa } from '../format/numbers'
 import { formatCount } from '../format/text'
-import { buildGpaBreakdown } from '../gpa/gpaBreakdown'
 import { GpaEquationCard } from '../gpa/GpaEquationCard'
 import { GpaKindControl } from '../gpa/GpaKindControl'
 import { GpaStepsCard } from '../gpa/GpaStepsCard'
 import { TermBreakdownTable } from '../gpa/TermBreakdownTable'
 import type { GpaKind } from '../model/goal'
+import { useGpaBreakdown } from '../state/useFigures'
 import { useRecord } from '../state/useRecord'
 import { ListCard } from '../ui/Card'
 import { ListRow } from '../ui/ListRow'
@@ -18,10 +18,7 @@ import { NoGradesState } from './containers/NoGradesState'
 export function GpaBreakdownScreen() {
   const record = useRecord()
   const [kind, setKind] = useState<GpaKind>('weighted')
-  const { termResults, currentGpa, transcriptGpa } = useMemo(
-    () => buildGpaBreakdown(record),
-    [record],
-  )
+  const { termResults, currentGpa, transcriptGpa } = useGpaBreakdown(record)
   const latestFirstResults = termResults.filter(({ term }) => term.courses.length > 0).reverse()
 
   return (

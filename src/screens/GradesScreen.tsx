@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
-import { useMemo, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { GridNotes } from '../classes/GridNotes'
 import { ReportCardIllustration } from '../classes/ReportCardIllustration'
-import { buildGpaBreakdown } from '../gpa/gpaBreakdown'
 import { describeGpaPair } from '../gpa/gpaLabels'
 import type { SchoolYear } from '../model/term'
+import { useGpaBreakdown } from '../state/useFigures'
 import { useRecord } from '../state/useRecord'
 import { formatGradeLevel } from '../terms/termLabels'
-import { getCurrentTerm, hasCourses, listYearTerms } from '../terms/termQueries'
+import { findSummerTerm, getCurrentTerm, hasCourses, listYearTerms } from '../terms/termQueries'
 import { WrapUpLinks } from '../terms/WrapUpLinks'
 import { YearControl } from '../terms/YearControl'
 import { Button } from '../ui/Button'
@@ -19,7 +19,7 @@ import { TabTitle } from '../ui/ScreenTitle'
 import { ClassPickerSheet } from './containers/ClassPickerSheet'
 import { EditableGrid } from './containers/EditableGrid'
 import { GridLetterPicker } from './containers/GridLetterPicker'
-import { SummerSessionCard } from './containers/SummerSessionCard'
+import { SummerSessionRows } from './containers/SummerSessionRows'
 import { useGradeEntry } from './containers/useGradeEntry'
 
 /** The Setup Grid. */
@@ -30,7 +30,7 @@ export function GradesScreen({ footer }: { footer?: ReactNode }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const year = pickedYear ?? getCurrentTerm(record.terms).year
   const terms = listYearTerms(record.terms, year)
-  const breakdown = useMemo(() => buildGpaBreakdown(record), [record])
+  const breakdown = useGpaBreakdown(record)
   const { pickerProps, pickerHeight, cellSelection, selectCourse, scrollRef } = useGradeEntry(
     terms,
     record.ruleSet,
@@ -95,7 +95,11 @@ export function GradesScreen({ footer }: { footer?: ReactNode }) {
         terms={terms}
         onPressTerm={(termId) => navigation.navigate('WrapUp', { termId })}
       />
-      <SummerSessionCard year={year} />
+      {findSummerTerm(terms, year)?.status !== 'locked' && (
+        <ListCard>
+          <SummerSessionRows year={year} onOpenSheet={() => selectCourse(null)} />
+        </ListCard>
+      )}
       {pickerProps && <GridLetterPicker {...pickerProps} />}
       {isPickerOpen && (
         <ClassPickerSheet year={year} terms={terms} onClose={() => setIsPickerOpen(false)} />

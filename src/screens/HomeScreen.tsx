@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { ReportCardIllustration } from '../classes/ReportCardIllustration'
 import { formatClassCount, joinDetails } from '../format/text'
 import { listChartPoints } from '../gpa/chartLayout'
-import { buildGpaBreakdown } from '../gpa/gpaBreakdown'
 import { GpaChart } from '../gpa/GpaChart'
 import { CurrentClassList } from '../home/CurrentClassList'
 import { CurrentGpaCard } from '../home/CurrentGpaCard'
+import { GoalSummary } from '../home/GoalSummary'
 import { LockedTermNotice } from '../home/LockedTermNotice'
 import { useAppStore } from '../state/storeContext'
 import { setCurrentTerm } from '../state/termActions'
+import { usePlan } from '../state/useFigures'
 import { useRecord } from '../state/useRecord'
 import { getTermFullName, YEAR_NAMES } from '../terms/termLabels'
 import { getCurrentTerm, hasCourses, listYearTerms } from '../terms/termQueries'
@@ -27,7 +28,8 @@ export function HomeScreen() {
   const store = useAppStore()
   const record = useRecord()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
-  const breakdown = useMemo(() => buildGpaBreakdown(record), [record])
+  const plan = usePlan(record)
+  const { breakdown } = plan
   const chartPoints = listChartPoints(breakdown.termResults)
   const currentTerm = getCurrentTerm(record.terms)
   const termResult = breakdown.termResults.at(-1)
@@ -63,6 +65,12 @@ export function HomeScreen() {
       {chartPoints.length > 0 && <GpaChart points={chartPoints} />}
       {hasCourses(record.terms) && termResult ? (
         <>
+          <GoalSummary
+            plan={plan}
+            goal={record.goal}
+            onOpenPlan={() => navigation.navigate('Tabs', { screen: 'Plan' })}
+            onTryUpgrades={() => navigation.navigate('WhatIf', { withUpgrades: true })}
+          />
           <SectionHeader title="This term" />
           <CurrentClassList
             termResult={termResult}

@@ -2,7 +2,6 @@ import { useDeferredValue, useMemo, useState } from 'react'
 import { createOptionalDecimalField } from '../format/decimalField'
 import { formatFixed } from '../format/numbers'
 import { countDecimals } from '../format/parseDecimal'
-import { buildGpaBreakdown } from '../gpa/gpaBreakdown'
 import { GpaKindControl } from '../gpa/GpaKindControl'
 import { describeCandidate, getMatchNotice, isCurrentRuleSet } from '../gpa/matchLabels'
 import { findMatchingRuleSets, type RuleCandidate } from '../gpa/matchRuleSets'
@@ -12,6 +11,7 @@ import { MAX_GPA } from '../model/ruleSet'
 import { describePreset } from '../rules/ruleLabels'
 import { saveRuleSet } from '../state/ruleActions'
 import { useAppStore } from '../state/storeContext'
+import { useGpaBreakdown } from '../state/useFigures'
 import { useRecord } from '../state/useRecord'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
@@ -35,7 +35,7 @@ export function MatchSchoolScreen() {
   const [kind, setKind] = useState<GpaKind>('weighted')
   const [pickedCandidate, setPickedCandidate] = useState<RuleCandidate | null>(null)
   const [isShowingAll, setIsShowingAll] = useState(false)
-  const hasGpa = useMemo(() => buildGpaBreakdown(record).currentGpa !== null, [record])
+  const hasGpa = useGpaBreakdown(record).currentGpa !== null
 
   // The search can take longer than a frame, so the controls update first.
   const deferredText = useDeferredValue(text)

@@ -4,6 +4,7 @@ import { GRADEBOOK_SCENARIOS } from './gradebook'
 import { GRID_SCENARIOS } from './grid'
 import { HOME_SCENARIOS } from './home'
 import { LAUNCH_SCENARIOS } from './launch'
+import { PLAN_SCENARIOS } from './plan'
 import { SETTINGS_SCENARIOS } from './settings'
 import { WRAP_UP_SCENARIOS } from './wrapUp'
 
@@ -14,5 +15,6 @@ export const SCENARIOS: Scenario[] = [
   ...GPA_SCENARIOS,
   ...GRADEBOOK_SCENARIOS,
   ...WRAP_UP_SCENARIOS,
+  ...PLAN_SCENARIOS,
   ...SETTINGS_SCENARIOS,
 ]

@@ -6,6 +6,7 @@ export function HomeTools({ currentTermId }: { currentTermId: string }) {
   const { navigate } = useNavigation()
   const tools: Tool[] = [
     { label: 'Final exam', icon: 'calculator-outline', onPress: () => navigate('FinalExam') },
+    { label: 'What if', icon: 'options-outline', onPress: () => navigate('WhatIf') },
     {
       label: 'Match my school',
       icon: 'git-compare-outline',
@@ -15,6 +16,11 @@ export function HomeTools({ currentTermId }: { currentTermId: string }) {
       label: 'Wrap up term',
       icon: 'lock-closed-outline',
       onPress: () => navigate('WrapUp', { termId: currentTermId }),
+    },
+    {
+      label: 'Plan ahead',
+      icon: 'flag-outline',
+      onPress: () => navigate('Tabs', { screen: 'Plan' }),
     },
   ]
   return (
