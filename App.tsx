@@ -12,6 +12,7 @@ import { ToastHost } from './src/screens/containers/ToastHost'
 import { LaunchErrorScreen } from './src/screens/LaunchErrorScreen'
 import type { AppStore } from './src/state/appStore'
 import { AppStoreContext } from './src/state/storeContext'
+import { useEntitlementChecks } from './src/state/useEntitlementChecks'
 import { useLaunch } from './src/state/useLaunch'
 import { SystemChrome } from './src/theme/SystemChrome'
 import { ThemeProvider } from './src/theme/ThemeProvider'
@@ -48,6 +49,7 @@ export function App({ services }: { services: AppServices }) {
 
 function LaunchedApp({ store }: { store: AppStore }) {
   const theme = useStore(store, (state) => state.preferences.theme)
+  useEntitlementChecks(store)
   useLayoutEffect(() => store.services.setNativeTheme(theme), [store, theme])
 
   return (

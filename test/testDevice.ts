@@ -1,6 +1,7 @@
+import { createFakeBilling } from '../dev/fakeBilling'
 import { createSeededDatabase, createTestDatabase } from './testDatabase'
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const items = new Map()
   return {
     getItem: async (key) => items.get(key) ?? null,
@@ -8,13 +9,23 @@ export function createMemoryStorage() {
   }
 }
 
-/** One phone: its database and its `AppServices`. Without `record` it is a new install. */
-export async function createTestDevice({ record } = {}) {
+/** One phone: its database, store account and `AppServices`. Without `record` it is a new install. */
+export async function createTestDevice({
+  record,
+  ownedProduct = 'lifetime',
+  billingMode = 'ok',
+} = {}) {
   const database = record ? await createSeededDatabase(record) : await createTestDatabase()
+  const billing = createFakeBilling(createMemoryStorage())
+  billing.updateSettings({ mode: billingMode })
+  await billing.setOwnedProduct(ownedProduct)
+
   const services = {
     openDatabase: async () => database,
     keyValueStorage: createMemoryStorage(),
     setNativeTheme: jest.fn(),
+    billing,
+    links: { openUrl: jest.fn() },
   }
-  return { database, services }
+  return { database, billing, services }
 }

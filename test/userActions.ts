@@ -8,6 +8,12 @@ export async function pressButton(name) {
   await fireEvent.press(await screen.findByRole('button', { name }))
 }
 
+/** Delivers all presses before React renders again, as very fast taps on a slow phone do. */
+export async function pressWithoutRendering(names) {
+  const buttons = names.map(getButton)
+  await act(async () => buttons.forEach((button) => button.props.onClick({ nativeEvent: {} })))
+}
+
 export async function pressRadio(name) {
   await fireEvent.press(await screen.findByRole('radio', { name }))
 }

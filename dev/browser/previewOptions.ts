@@ -1,4 +1,6 @@
+import type { ProductId } from '../../src/model/billing'
 import type { StudentRecord } from '../../src/model/studentRecord'
+import type { FakeBillingSettings } from '../fakeBilling'
 
 export type PreviewFault = 'databaseOpen' | 'databaseWrite' | 'newerSchema'
 
@@ -7,6 +9,11 @@ export interface PreviewOptions {
   /** Replaces the database content at launch. */
   record?: StudentRecord
   faults?: PreviewFault[]
+  billing?: Partial<FakeBillingSettings>
+  /** The purchase in the fake store account. Defaults to "yearly". */
+  ownedProduct?: ProductId | null
+  /** Stores an active entitlement that was checked this many days ago. */
+  cacheAgeDays?: number
 }
 
 declare global {

@@ -1,21 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import type { AppServices } from '../../src/model/services'
 import type { StudentRecord } from '../../src/model/studentRecord'
 import { EMPTY_RECORD } from '../../src/storage/emptyRecord'
 import { ListCard } from '../../src/ui/Card'
 import { ListRow } from '../../src/ui/ListRow'
 import { SectionHeader } from '../../src/ui/SectionHeader'
+import { devServices } from '../devServices'
 import { buildSampleRecord } from '../records/sampleStudent'
 import { seedDatabase } from '../records/seedDatabase'
 
-interface Props {
-  services: AppServices
-  onRelaunch: () => void
-}
-
-export function DataSection({ services, onRelaunch }: Props) {
+export function DataSection({ onRelaunch }: { onRelaunch: () => void }) {
   async function relaunchWithRecord(record: StudentRecord) {
-    await seedDatabase(await services.openDatabase(), record)
+    await seedDatabase(await devServices.openDatabase(), record)
     onRelaunch()
   }
 

@@ -1,20 +1,15 @@
 import { useState } from 'react'
 import { Modal, Pressable, StyleSheet } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
-import type { AppServices } from '../../src/model/services'
 import { lightColors } from '../../src/theme/colors'
 import { Icon } from '../../src/ui/Icon'
 import { IconButton } from '../../src/ui/IconButton'
 import { Screen } from '../../src/ui/Screen'
 import { TabTitle } from '../../src/ui/ScreenTitle'
+import { BillingSection } from './BillingSection'
 import { DataSection } from './DataSection'
 
-interface Props {
-  services: AppServices
-  onRelaunch: () => void
-}
-
-export function DevMenu({ services, onRelaunch }: Props) {
+export function DevMenu({ onRelaunch }: { onRelaunch: () => void }) {
   const [isOpen, setIsOpen] = useState(false)
   const closeMenu = () => setIsOpen(false)
 
@@ -39,7 +34,8 @@ export function DevMenu({ services, onRelaunch }: Props) {
             <TabTitle title="Dev menu" subtitle="Not part of release builds">
               <IconButton icon="close" label="Close dev menu" onPress={closeMenu} />
             </TabTitle>
-            <DataSection services={services} onRelaunch={relaunchApp} />
+            <BillingSection onClose={closeMenu} />
+            <DataSection onRelaunch={relaunchApp} />
           </Screen>
         </SafeAreaProvider>
       </Modal>

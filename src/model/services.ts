@@ -1,3 +1,4 @@
+import type { Billing } from './billing'
 import type { ThemePreference } from './preferences'
 
 export type SqlValue = string | number | null
@@ -15,10 +16,16 @@ export interface KeyValueStorage {
   setItem(key: string, value: string): Promise<void>
 }
 
+export interface LinkService {
+  openUrl(url: string): Promise<unknown>
+}
+
 /** Everything outside the JavaScript runtime. Each entry point builds one and passes it to `App`. */
 export interface AppServices {
   openDatabase(): Promise<Database>
   keyValueStorage: KeyValueStorage
   /** Applies the theme to native views such as the keyboard and the share sheet. */
   setNativeTheme(theme: ThemePreference): void
+  billing: Billing
+  links: LinkService
 }

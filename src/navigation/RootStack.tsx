@@ -10,9 +10,12 @@ import { GpaBreakdownScreen } from '../screens/GpaBreakdownScreen'
 import { GradingRulesScreen } from '../screens/GradingRulesScreen'
 import { MatchSchoolScreen } from '../screens/MatchSchoolScreen'
 import { OnboardingScreen } from '../screens/OnboardingScreen'
+import { PaywallScreen } from '../screens/PaywallScreen'
+import { PrivacyScreen } from '../screens/PrivacyScreen'
 import { SchoolYearScreen } from '../screens/SchoolYearScreen'
 import { SettingsScreen } from '../screens/SettingsScreen'
 import { SetupScreen } from '../screens/SetupScreen'
+import { TermsScreen } from '../screens/TermsScreen'
 import { WhatIfScreen } from '../screens/WhatIfScreen'
 import { WrapUpScreen } from '../screens/WrapUpScreen'
 import { useAppState } from '../state/storeContext'
@@ -26,7 +29,7 @@ const NO_HEADER = { headerShown: false }
 
 export function RootStack() {
   const { colors } = useTheme()
-  const stage = useAppState((state) => state.setupStage)
+  const stage = useAppState((state) => (state.hasAccess ? state.setupStage : 'paywall'))
   const { fontFamily, fontSize } = TYPOGRAPHY.title
   const screenOptions: NativeStackNavigationOptions = {
     animation: useReducedMotion() ? 'none' : 'default',
@@ -42,6 +45,9 @@ export function RootStack() {
 
   return (
     <Stack.Navigator screenOptions={screenOptions}>
+      {stage === 'paywall' && (
+        <Stack.Screen name="Paywall" component={PaywallScreen} options={NO_HEADER} />
+      )}
       {stage === 'onboarding' && (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} options={NO_HEADER} />
       )}
@@ -93,6 +99,11 @@ export function RootStack() {
           />
         </Stack.Group>
       )}
+      {/* The key closes these two screens when the stage changes beneath them. */}
+      <Stack.Group navigationKey={stage}>
+        <Stack.Screen name="Terms" component={TermsScreen} options={{ title: 'Terms of use' }} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   )
 }

@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import * as Linking from 'expo-linking'
 import { openDatabaseAsync } from 'expo-sqlite'
 import { Appearance } from 'react-native'
+import { storeBillingModule } from '../../modules/store-billing'
 import type { AppServices } from '../model/services'
+import { createStoreBilling } from './storeBilling'
 
 const DATABASE_NAME = 'capward.db'
 
@@ -9,4 +12,6 @@ export const platformServices: AppServices = {
   openDatabase: () => openDatabaseAsync(DATABASE_NAME),
   keyValueStorage: AsyncStorage,
   setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme),
+  billing: createStoreBilling(storeBillingModule),
+  links: { openUrl: Linking.openURL },
 }

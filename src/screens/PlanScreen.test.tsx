@@ -64,8 +64,9 @@ it('says why AP cannot lift an unweighted goal', async () => {
 it('plans a year of six classes in four taps', async () => {
   await openPlan(buildSampleRecord({ terms: sampleStudent.terms.filter(({ year }) => year < 12) }))
 
-  for (const name of [/^Senior year/, 'Add a class', 'Select all', 'Add 6 classes'])
+  for (const name of [/^Senior year/, 'Add a class', 'Select all', 'Add 6 classes']) {
     await pressButton(name)
+  }
 
   expect(getButton('Senior year, 6 classes · 6 credits')).toBeOnTheScreen()
 })

@@ -12,7 +12,10 @@ import { ListRow } from '../ui/ListRow'
 import { Screen } from '../ui/Screen'
 import { SectionHeader } from '../ui/SectionHeader'
 import { SegmentedControl } from '../ui/SegmentedControl'
+import { Column, Row } from '../ui/Stack'
 import { Text } from '../ui/Text'
+import { TextButton } from '../ui/TextButton'
+import { PurchaseSettings } from './containers/PurchaseSettings'
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -55,10 +58,18 @@ export function SettingsScreen() {
         onChange={(theme) => updatePreferences(store, { theme })}
       />
 
-      <Text variant="footnote" color="textMuted" align="center">
-        GPA figures are estimates and college averages are approximate. Your school’s transcript is
-        the official record.
-      </Text>
+      <PurchaseSettings />
+
+      <Column>
+        <Text variant="footnote" color="textMuted" align="center">
+          GPA figures are estimates and college averages are approximate. Your school’s transcript
+          is the official record.
+        </Text>
+        <Row wrap gap="xl" justify="center">
+          <TextButton label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+          <TextButton label="Terms" onPress={() => navigation.navigate('Terms')} />
+        </Row>
+      </Column>
     </Screen>
   )
 }

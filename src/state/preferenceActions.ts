@@ -1,5 +1,5 @@
 import type { Preferences } from '../model/preferences'
-import { loadPreferences, savePreferences } from '../storage/preferences'
+import { loadPreferences, savePreferences } from '../storage/keyValues'
 import type { AppStore } from './appStore'
 import { showSaveError } from './toastActions'
 

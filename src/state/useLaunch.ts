@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react'
 import type { ThemePreference } from '../model/preferences'
 import type { AppServices } from '../model/services'
-import { loadPreferences } from '../storage/preferences'
+import { loadPreferences } from '../storage/keyValues'
 import { NewerSchemaError } from '../storage/prepareDatabase'
 import { openAppStore, type AppStore } from './appStore'
+import { checkEntitlementAtLaunch } from './billingActions'
 
 type LaunchResult =
   | { status: 'ready'; store: AppStore }
@@ -11,7 +12,9 @@ type LaunchResult =
 
 async function launchApp(services: AppServices): Promise<LaunchResult> {
   try {
-    return { status: 'ready', store: await openAppStore(services) }
+    const store = await openAppStore(services)
+    await checkEntitlementAtLaunch(store)
+    return { status: 'ready', store }
   } catch (error) {
     const { theme } = await loadPreferences(services.keyValueStorage)
     return { status: error instanceof NewerSchemaError ? 'newerVersion' : 'databaseError', theme }

@@ -1,4 +1,4 @@
-import { loadPreferences } from './preferences'
+import { loadPreferences } from './keyValues'
 
 const DEFAULT_PREFERENCES = { theme: 'system', includeGpaWhenSharing: false, studentName: '' }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { joinSpokenParts } from '../format/text'
 import type { ColorName } from '../theme/colors'
 import { SPACING } from '../theme/layout'
+import { useTheme } from '../theme/ThemeProvider'
 import { Icon } from './Icon'
 import { Column } from './Stack'
 import { Text } from './Text'
@@ -18,7 +19,8 @@ interface Props {
   /** Defaults to `title` followed by `subtitle`. */
   spokenLabel?: string
   onPress?: () => void
-  disabled?: boolean
+  /** Shows a spinner in place of `trailing`. */
+  isLoading?: boolean
   /** Set it on a row that shows and hides other content. */
   isExpanded?: boolean
 }
@@ -35,9 +37,10 @@ export function ListRow({
   onPress,
   trailing = onPress && <Chevron />,
   spokenLabel = joinSpokenParts(title, subtitle),
-  disabled,
+  isLoading,
   isExpanded,
 }: Props) {
+  const { colors } = useTheme()
   const content = (
     <>
       {leading}
@@ -51,7 +54,7 @@ export function ListRow({
           </Text>
         ) : null}
       </Column>
-      {trailing}
+      {isLoading ? <ActivityIndicator color={colors.accent} /> : trailing}
     </>
   )
   if (!onPress) return <View style={styles.row}>{content}</View>
@@ -59,7 +62,7 @@ export function ListRow({
     <Touchable
       aria-label={spokenLabel}
       aria-expanded={isExpanded}
-      disabled={disabled}
+      aria-busy={isLoading}
       onPress={() => onPress()}
       style={styles.row}
     >

@@ -4,6 +4,7 @@ import { GRADEBOOK_SCENARIOS } from './gradebook'
 import { GRID_SCENARIOS } from './grid'
 import { HOME_SCENARIOS } from './home'
 import { LAUNCH_SCENARIOS } from './launch'
+import { PAYWALL_SCENARIOS } from './paywall'
 import { PLAN_SCENARIOS } from './plan'
 import { SETTINGS_SCENARIOS } from './settings'
 import { WRAP_UP_SCENARIOS } from './wrapUp'
@@ -16,5 +17,6 @@ export const SCENARIOS: Scenario[] = [
   ...GRADEBOOK_SCENARIOS,
   ...WRAP_UP_SCENARIOS,
   ...PLAN_SCENARIOS,
+  ...PAYWALL_SCENARIOS,
   ...SETTINGS_SCENARIOS,
 ]
