@@ -1,5 +1,6 @@
 import type { StudentRecord } from '../../src/model/studentRecord'
 import { buildRecord, type RecordSpec } from './buildRecord'
+import { SAMPLE_DREAM_COLLEGE_IDS } from './sampleColleges'
 import sampleStudent from './sampleStudent.json'
 
 /** A junior in the fall semester. The JSON file also lists the figures that the app must show. */
@@ -8,6 +9,7 @@ export function buildSampleRecord(overrides: RecordSpec = {}): StudentRecord {
   return buildRecord({
     ...(sampleStudent as RecordSpec),
     current: { year: 11, index: 0 },
+    dreamCollegeIds: SAMPLE_DREAM_COLLEGE_IDS,
     ...overrides,
   })
 }

@@ -7,7 +7,7 @@ export const customCollegeSchema = z.object({
   name: createNameSchema(MAX_COLLEGE_NAME_LENGTH),
   /** A two-letter code for a US state, free text elsewhere, or empty. */
   state: z.string().max(40, 'Keep the state to 40 characters or fewer.'),
-  avgAdmittedGpa: createRangeSchema(0, 5, 'Enter an average from 0 to 5.'),
+  avgAdmittedGpa: createRangeSchema(0, 5, 'Enter 0 to 5.'),
 })
 
 export type CustomCollege = z.infer<typeof customCollegeSchema>

@@ -18,6 +18,15 @@ export interface KeyValueStorage {
 
 export interface LinkService {
   openUrl(url: string): Promise<unknown>
+  /** The link that launched the app, if any. */
+  getInitialUrl(): Promise<string | null>
+  /** Reports links that arrive while the app runs. Returns the function that removes `listener`. */
+  addUrlListener(listener: (url: string) => void): () => void
+}
+
+export interface SharingService {
+  shareText(message: string): Promise<unknown>
+  readClipboardText(): Promise<string>
 }
 
 /** Everything outside the JavaScript runtime. Each entry point builds one and passes it to `App`. */
@@ -28,4 +37,5 @@ export interface AppServices {
   setNativeTheme(theme: ThemePreference): void
   billing: Billing
   links: LinkService
+  sharing: SharingService
 }

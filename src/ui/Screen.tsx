@@ -7,6 +7,7 @@ import {
   StyleSheet,
   View,
   type ScrollViewInstance,
+  type ScrollViewProps,
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SPACING } from '../theme/layout'
@@ -61,17 +62,21 @@ export function useContentBottomPadding(): number {
   return isInTab ? tabBarInset : bottomInset + SPACING.lg
 }
 
+/** The props of a scroll view that holds a screen's column of cards. */
+export function getContentScrollProps(paddingBottom: number): ScrollViewProps {
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: [styles.content, { paddingBottom }],
+  }
+}
+
 /** A scrolling column of cards. */
 export function Screen({ header, footer, overlayHeight = 0, scrollRef, children }: Props) {
-  const contentPadding = useContentBottomPadding()
-  const paddingBottom = footer ? SPACING.lg : Math.max(contentPadding, overlayHeight + SPACING.lg)
+  const defaultPadding = useContentBottomPadding()
+  const paddingBottom = footer || overlayHeight > 0 ? overlayHeight + SPACING.lg : defaultPadding
   return (
     <ScreenFrame header={header} footer={footer}>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      >
+      <ScrollView ref={scrollRef} {...getContentScrollProps(paddingBottom)}>
         {children}
       </ScrollView>
     </ScreenFrame>
