@@ -1,4 +1,5 @@
 import { createFakeBilling } from '../dev/fakeBilling'
+import { createIncomingLinks } from '../dev/incomingLinks'
 import { createSeededDatabase, createTestDatabase } from './testDatabase'
 
 function createMemoryStorage() {
@@ -14,18 +15,21 @@ export async function createTestDevice({
   record,
   ownedProduct = 'lifetime',
   billingMode = 'ok',
+  initialUrl = null,
 } = {}) {
   const database = record ? await createSeededDatabase(record) : await createTestDatabase()
   const billing = createFakeBilling(createMemoryStorage())
   billing.updateSettings({ mode: billingMode })
   await billing.setOwnedProduct(ownedProduct)
 
+  const { addUrlListener, deliverUrl } = createIncomingLinks()
   const services = {
     openDatabase: async () => database,
     keyValueStorage: createMemoryStorage(),
     setNativeTheme: jest.fn(),
     billing,
-    links: { openUrl: jest.fn() },
+    links: { openUrl: jest.fn(), getInitialUrl: async () => initialUrl, addUrlListener },
+    sharing: { shareText: jest.fn(), readClipboardText: jest.fn() },
   }
-  return { database, billing, services }
+  return { database, billing, services, deliverUrl }
 }

@@ -9,6 +9,8 @@ export interface PreviewOptions {
   /** Replaces the database content at launch. */
   record?: StudentRecord
   faults?: PreviewFault[]
+  /** The link that launches the app. */
+  initialUrl?: string
   billing?: Partial<FakeBillingSettings>
   /** The purchase in the fake store account. Defaults to "yearly". */
   ownedProduct?: ProductId | null

@@ -8,6 +8,7 @@ import { Screen } from '../../src/ui/Screen'
 import { TabTitle } from '../../src/ui/ScreenTitle'
 import { BillingSection } from './BillingSection'
 import { DataSection } from './DataSection'
+import { LinkSection } from './LinkSection'
 
 export function DevMenu({ onRelaunch }: { onRelaunch: () => void }) {
   const [isOpen, setIsOpen] = useState(false)
@@ -36,6 +37,7 @@ export function DevMenu({ onRelaunch }: { onRelaunch: () => void }) {
             </TabTitle>
             <BillingSection onClose={closeMenu} />
             <DataSection onRelaunch={relaunchApp} />
+            <LinkSection onClose={closeMenu} />
           </Screen>
         </SafeAreaProvider>
       </Modal>

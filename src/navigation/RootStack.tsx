@@ -5,6 +5,8 @@ import {
 import { useReducedMotion } from 'react-native-reanimated'
 import type { RootStackParams } from '../model/routes'
 import { ClassDetailScreen } from '../screens/ClassDetailScreen'
+import { CompareScreen } from '../screens/CompareScreen'
+import { DataSourcesScreen } from '../screens/DataSourcesScreen'
 import { FinalExamScreen } from '../screens/FinalExamScreen'
 import { GpaBreakdownScreen } from '../screens/GpaBreakdownScreen'
 import { GradingRulesScreen } from '../screens/GradingRulesScreen'
@@ -85,6 +87,12 @@ export function RootStack() {
             component={WhatIfScreen}
             // On iOS 26 the back swipe starts anywhere by default, which competes with the sliders.
             options={{ title: 'What if', fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen
+            name="DataSources"
+            component={DataSourcesScreen}
+            options={{ title: 'Data sources' }}
           />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen

@@ -3,6 +3,7 @@ import type { TabParams } from '../model/routes'
 import { GradesScreen } from '../screens/GradesScreen'
 import { HomeScreen } from '../screens/HomeScreen'
 import { PlanScreen } from '../screens/PlanScreen'
+import { SchoolsScreen } from '../screens/SchoolsScreen'
 import { FloatingTabBar } from './FloatingTabBar'
 
 const Tabs = createBottomTabNavigator<TabParams>()
@@ -16,6 +17,7 @@ export function TabNavigator() {
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Grades" component={GradesScreen} />
       <Tabs.Screen name="Plan" component={PlanScreen} />
+      <Tabs.Screen name="Schools" component={SchoolsScreen} />
     </Tabs.Navigator>
   )
 }

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import * as Linking from 'expo-linking'
 import { openDatabaseAsync } from 'expo-sqlite'
 import { Appearance } from 'react-native'
 import { storeBillingModule } from '../../modules/store-billing'
 import type { AppServices } from '../model/services'
+import { linkService } from './linkService'
+import { sharingService } from './sharingService'
 import { createStoreBilling } from './storeBilling'
 
 const DATABASE_NAME = 'capward.db'
@@ -13,5 +14,6 @@ export const platformServices: AppServices = {
   keyValueStorage: AsyncStorage,
   setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme),
   billing: createStoreBilling(storeBillingModule),
-  links: { openUrl: Linking.openURL },
+  links: linkService,
+  sharing: sharingService,
 }

@@ -15,6 +15,7 @@ import { SegmentedControl } from '../ui/SegmentedControl'
 import { Column, Row } from '../ui/Stack'
 import { Text } from '../ui/Text'
 import { TextButton } from '../ui/TextButton'
+import { GpaSharingRow } from './containers/GpaSharingRow'
 import { PurchaseSettings } from './containers/PurchaseSettings'
 
 const THEME_OPTIONS = [
@@ -58,6 +59,11 @@ export function SettingsScreen() {
         onChange={(theme) => updatePreferences(store, { theme })}
       />
 
+      <SectionHeader title="Your data" />
+      <ListCard>
+        <GpaSharingRow />
+      </ListCard>
+
       <PurchaseSettings />
 
       <Column>
@@ -68,6 +74,7 @@ export function SettingsScreen() {
         <Row wrap gap="xl" justify="center">
           <TextButton label="Privacy" onPress={() => navigation.navigate('Privacy')} />
           <TextButton label="Terms" onPress={() => navigation.navigate('Terms')} />
+          <TextButton label="Data sources" onPress={() => navigation.navigate('DataSources')} />
         </Row>
       </Column>
     </Screen>

@@ -1,4 +1,5 @@
 import { useMemo } from 'react'
+import { listDreamColleges } from '../colleges/collegeLookup'
 import { buildGpaBreakdown } from '../gpa/gpaBreakdown'
 import type { StudentRecord } from '../model/studentRecord'
 import { buildPlan } from '../plan/plan'
@@ -9,4 +10,11 @@ export function useGpaBreakdown({ terms, ruleSet }: StudentRecord) {
 
 export function usePlan({ terms, ruleSet }: StudentRecord) {
   return useMemo(() => buildPlan({ terms, ruleSet }), [terms, ruleSet])
+}
+
+export function useDreamColleges({ dreamCollegeIds, customColleges }: StudentRecord) {
+  return useMemo(
+    () => listDreamColleges({ dreamCollegeIds, customColleges }),
+    [dreamCollegeIds, customColleges],
+  )
 }

@@ -6,6 +6,7 @@ import { HOME_SCENARIOS } from './home'
 import { LAUNCH_SCENARIOS } from './launch'
 import { PAYWALL_SCENARIOS } from './paywall'
 import { PLAN_SCENARIOS } from './plan'
+import { SCHOOL_SCENARIOS } from './schools'
 import { SETTINGS_SCENARIOS } from './settings'
 import { WRAP_UP_SCENARIOS } from './wrapUp'
 
@@ -18,5 +19,6 @@ export const SCENARIOS: Scenario[] = [
   ...WRAP_UP_SCENARIOS,
   ...PLAN_SCENARIOS,
   ...PAYWALL_SCENARIOS,
+  ...SCHOOL_SCENARIOS,
   ...SETTINGS_SCENARIOS,
 ]

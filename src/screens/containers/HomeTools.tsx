@@ -22,6 +22,11 @@ export function HomeTools({ currentTermId }: { currentTermId: string }) {
       icon: 'flag-outline',
       onPress: () => navigate('Tabs', { screen: 'Plan' }),
     },
+    {
+      label: 'Dream schools',
+      icon: 'school-outline',
+      onPress: () => navigate('Tabs', { screen: 'Schools' }),
+    },
   ]
   return (
     <>
