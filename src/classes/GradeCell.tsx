@@ -1,12 +1,12 @@
 import { memo, type Ref } from 'react'
 import { StyleSheet, View, type ViewInstance } from 'react-native'
 import { joinSpokenParts } from '../format/text'
-import { getCurrentGrade, getTargetGrade, isCountedInGpa } from '../gradebook/courseGrade'
+import { getDisplayedGrade, isCountedInGpa } from '../gradebook/courseGrade'
 import { formatSpokenGrade, GradeChip, type GradeChipVariant } from '../gradebook/GradeChip'
 import type { Course } from '../model/course'
 import type { RuleSet } from '../model/ruleSet'
 import type { TermStatus } from '../model/term'
-import { LEVEL_LABELS } from '../rules/ruleLabels'
+import { LEVEL_ABBREVIATIONS, LEVEL_LABELS } from '../rules/ruleLabels'
 import { RADII, SPACING } from '../theme/layout'
 import { useTheme } from '../theme/ThemeProvider'
 import { Text } from '../ui/Text'
@@ -49,8 +49,7 @@ export const GradeCell = memo(function GradeCell({
   ref,
 }: Props) {
   const { colors } = useTheme()
-  const grade =
-    termStatus === 'planned' ? getTargetGrade(course, ruleSet) : getCurrentGrade(course, ruleSet)
+  const grade = getDisplayedGrade(course, termStatus, ruleSet)
   const isMissing = isPastTerm && !grade && isCountedInGpa(course)
 
   function getVariant(): GradeChipVariant {
@@ -89,7 +88,7 @@ export const GradeCell = memo(function GradeCell({
           isCompact
           style={[styles.levelTag, { backgroundColor: colors.secondaryMuted }]}
         >
-          {course.level === 'dual' ? 'Dual' : LEVEL_LABELS[course.level].slice(0, 3)}
+          {LEVEL_ABBREVIATIONS[course.level]}
         </Text>
       )}
     </Touchable>

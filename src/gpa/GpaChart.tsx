@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
-import Svg, { Line } from 'react-native-svg'
+import Svg from 'react-native-svg'
 import { formatGpa } from '../format/numbers'
 import { GPA_KINDS, type GpaKind } from '../model/goal'
 import { getTermLabel } from '../terms/termLabels'
@@ -14,7 +14,7 @@ import { Text } from '../ui/Text'
 import { useCardContentWidth } from '../ui/useCardContentWidth'
 import { calculateChartLayout, findNearestPointIndex, type ChartPoint } from './chartLayout'
 import { describeGpaPair, GPA_KIND_LABELS } from './gpaLabels'
-import { GpaPlot, SERIES_STYLES } from './GpaPlot'
+import { GpaPlot, SERIES_STYLES, SeriesSwatch } from './GpaPlot'
 
 const CHART_HEIGHT = 144
 const PAN_THRESHOLD = 8
@@ -65,19 +65,11 @@ export function GpaChart({ points }: { points: ChartPoint[] }) {
 
 function LegendItem({ kind, gpa }: { kind: GpaKind; gpa: number | undefined }) {
   const { colors } = useTheme()
-  const { color, dashArray } = SERIES_STYLES[kind]
+  const { color } = SERIES_STYLES[kind]
   return (
     <Row gap="xs">
       <Svg width={12} height={2}>
-        <Line
-          x1={0}
-          x2={12}
-          y1={1}
-          y2={1}
-          stroke={colors[color]}
-          strokeWidth={2}
-          strokeDasharray={dashArray}
-        />
+        <SeriesSwatch kind={kind} colors={colors} />
       </Svg>
       <Text variant={gpa === undefined ? 'caption' : 'title'} color={color} isCompact>
         {gpa === undefined ? GPA_KIND_LABELS[kind] : formatGpa(gpa)}

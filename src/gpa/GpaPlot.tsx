@@ -88,6 +88,22 @@ export function GpaPlot({ layout, colors, scale = 1, selectedIndex = null }: Pro
   )
 }
 
+/** The line sample of a legend, 12 wide and 2 high. */
+export function SeriesSwatch({ kind, colors }: { kind: GpaKind; colors: Colors }) {
+  const { color, dashArray } = SERIES_STYLES[kind]
+  return (
+    <Line
+      x1={0}
+      x2={12}
+      y1={1}
+      y2={1}
+      stroke={colors[color]}
+      strokeWidth={2}
+      strokeDasharray={dashArray}
+    />
+  )
+}
+
 function Series({
   kind,
   layout,

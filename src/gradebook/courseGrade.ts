@@ -2,6 +2,7 @@ import type { Course } from '../model/course'
 import type { GradeLetter } from '../model/letter'
 import { sumBy } from '../model/lists'
 import type { RuleSet } from '../model/ruleSet'
+import type { TermStatus } from '../model/term'
 import { getLetterForPercent, resolveLetter } from '../rules/letters'
 import { calculateCoursePercent } from './coursePercent'
 
@@ -55,6 +56,17 @@ export function getTargetGrade(course: Course, ruleSet: RuleSet): CourseGrade | 
 /** The grade that counts today: the final grade, else the live grade from scores. */
 export function getCurrentGrade(course: Course, ruleSet: RuleSet): CourseGrade | null {
   return getFinalGrade(course, ruleSet) ?? getLiveGrade(course, ruleSet)
+}
+
+/** The grade in a cell of the grid or the report. */
+export function getDisplayedGrade(
+  course: Course,
+  termStatus: TermStatus,
+  ruleSet: RuleSet,
+): CourseGrade | null {
+  return termStatus === 'planned'
+    ? getTargetGrade(course, ruleSet)
+    : getCurrentGrade(course, ruleSet)
 }
 
 export function isCountedInGpa({

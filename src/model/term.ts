@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { courseSchema } from './course'
-import { idSchema } from './fields'
+import { idSchema, timestampSchema } from './fields'
 
 export const SCHOOL_YEARS = [9, 10, 11, 12] as const
 export const TERM_SYSTEMS = ['semester', 'trimester', 'quarter'] as const
@@ -12,7 +12,7 @@ export const termSchema = z.object({
   /** Position within `year`, from 0. A summer term follows the regular ones. */
   index: z.int().min(0).max(4),
   status: z.enum(['planned', 'active', 'locked']),
-  lockedAt: z.iso.datetime().nullable(),
+  lockedAt: timestampSchema.nullable(),
   courses: z.array(courseSchema),
 })
 

@@ -15,6 +15,8 @@ export const LEVEL_LABELS: Record<Level, string> = {
   dual: 'Dual',
 }
 
+export const LEVEL_ABBREVIATIONS = { ...LEVEL_LABELS, regular: 'Reg', honors: 'Hon' }
+
 export const SCALE_LABELS: Record<Scale, string> = { '10pt': '10-point', '7pt': '7-point' }
 
 export function describePreset({ scale, plusMinus }: RulePreset): string {

@@ -13,5 +13,5 @@ export function useExclusiveTask<Name extends string, Outcome>() {
     setRunningTask(null)
   })
 
-  return { runningTask, outcome, runTask }
+  return { runningTask, outcome, runTask, clearOutcome: () => setOutcome(null) }
 }
