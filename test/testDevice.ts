@@ -28,8 +28,16 @@ export async function createTestDevice({
     keyValueStorage: createMemoryStorage(),
     setNativeTheme: jest.fn(),
     billing,
-    links: { openUrl: jest.fn(), getInitialUrl: async () => initialUrl, addUrlListener },
-    sharing: { shareText: jest.fn(), readClipboardText: jest.fn() },
+    links: {
+      openUrl: jest.fn(),
+      openSettings: jest.fn(),
+      getInitialUrl: async () => initialUrl,
+      addUrlListener,
+    },
+    sharing: { shareText: jest.fn(), readClipboardText: jest.fn(), copyImage: jest.fn() },
+    files: { sharePdf: jest.fn(), shareJson: jest.fn(), pickTextFile: jest.fn() },
+    photos: { requestAddPermission: jest.fn(async () => true), saveImage: jest.fn() },
+    captureView: jest.fn(),
   }
   return { database, billing, services, deliverUrl }
 }

@@ -2,7 +2,8 @@ import type { ProductId } from '../../src/model/billing'
 import type { StudentRecord } from '../../src/model/studentRecord'
 import type { FakeBillingSettings } from '../fakeBilling'
 
-export type PreviewFault = 'databaseOpen' | 'databaseWrite' | 'newerSchema'
+export type PreviewFault =
+  'databaseOpen' | 'databaseWrite' | 'newerSchema' | 'capture' | 'captureHang' | 'photoPermission'
 
 /** The screenshot script sets these on the page before the bundle loads. */
 export interface PreviewOptions {

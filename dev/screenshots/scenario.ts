@@ -36,7 +36,3 @@ export function typeText(label: string | RegExp, text: string): Step {
     await field.fill(text)
   }
 }
-
-export function waitForText(text: string | RegExp): Step {
-  return (page) => page.getByText(text).last().waitFor()
-}

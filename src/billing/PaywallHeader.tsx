@@ -18,8 +18,7 @@ const MESSAGES = {
   new: { headline: 'Know your GPA.\nPlan where it goes.', explanation: null },
   lapsed: {
     headline: 'Your grades are\nstill here.',
-    explanation:
-      'Capward found no active purchase. Nothing was deleted: pick a plan to carry on where you left off.',
+    explanation: 'Capward found no active purchase. Pick a plan to carry on where you left off.',
   },
   unconfirmed: {
     headline: 'Go online to\nkeep going.',

@@ -1,3 +1,5 @@
+import type { RefObject } from 'react'
+import type { ViewInstance } from 'react-native'
 import type { Billing } from './billing'
 import type { ThemePreference } from './preferences'
 
@@ -18,6 +20,8 @@ export interface KeyValueStorage {
 
 export interface LinkService {
   openUrl(url: string): Promise<unknown>
+  /** Opens the app's page in the phone's Settings. */
+  openSettings(): Promise<void>
   /** The link that launched the app, if any. */
   getInitialUrl(): Promise<string | null>
   /** Reports links that arrive while the app runs. Returns the function that removes `listener`. */
@@ -27,6 +31,19 @@ export interface LinkService {
 export interface SharingService {
   shareText(message: string): Promise<unknown>
   readClipboardText(): Promise<string>
+  copyImage(pngBase64: string): Promise<void>
+}
+
+export interface FileService {
+  sharePdf(fileName: string, html: string): Promise<void>
+  shareJson(fileName: string, json: string): Promise<void>
+  /** Resolves null on cancel. Calls `assertSize`, which may throw, before it reads the file. */
+  pickTextFile(assertSize: (byteCount: number) => void): Promise<string | null>
+}
+
+export interface PhotoService {
+  requestAddPermission(): Promise<boolean>
+  saveImage(fileName: string, pngBase64: string): Promise<void>
 }
 
 /** Everything outside the JavaScript runtime. Each entry point builds one and passes it to `App`. */
@@ -38,4 +55,8 @@ export interface AppServices {
   billing: Billing
   links: LinkService
   sharing: SharingService
+  files: FileService
+  photos: PhotoService
+  /** Resolves a base64 PNG with the view's own pixel size. */
+  captureView(viewRef: RefObject<ViewInstance | null>): Promise<string>
 }

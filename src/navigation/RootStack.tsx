@@ -14,6 +14,7 @@ import { MatchSchoolScreen } from '../screens/MatchSchoolScreen'
 import { OnboardingScreen } from '../screens/OnboardingScreen'
 import { PaywallScreen } from '../screens/PaywallScreen'
 import { PrivacyScreen } from '../screens/PrivacyScreen'
+import { ReportScreen } from '../screens/ReportScreen'
 import { SchoolYearScreen } from '../screens/SchoolYearScreen'
 import { SettingsScreen } from '../screens/SettingsScreen'
 import { SetupScreen } from '../screens/SetupScreen'
@@ -94,6 +95,7 @@ export function RootStack() {
             component={DataSourcesScreen}
             options={{ title: 'Data sources' }}
           />
+          <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen
             name="GradingRules"

@@ -45,6 +45,11 @@ export function HomeScreen() {
       )}
     >
       <IconButton
+        icon="document-text-outline"
+        label="Report"
+        onPress={() => navigation.navigate('Report')}
+      />
+      <IconButton
         icon="settings-outline"
         label="Settings"
         onPress={() => navigation.navigate('Settings')}

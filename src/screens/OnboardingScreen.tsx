@@ -7,11 +7,14 @@ import { useAppStore } from '../state/storeContext'
 import { GradeLevelOptions } from '../terms/GradeLevelOptions'
 import { createTermChoice, TermSystemOptions } from '../terms/TermSystemOptions'
 import { Button } from '../ui/Button'
+import { ListCard } from '../ui/Card'
 import { Notice } from '../ui/Notice'
 import { Screen } from '../ui/Screen'
 import { StepTitle } from '../ui/ScreenTitle'
+import { SectionHeader } from '../ui/SectionHeader'
 import { StepProgress } from '../ui/StepProgress'
 import { useBackButton } from '../ui/useBackButton'
+import { RestoreBackupRow } from './containers/RestoreBackupRow'
 
 const STEPS = ['gradeLevel', 'termSystem', 'rules'] as const
 
@@ -55,6 +58,10 @@ export function OnboardingScreen() {
             subtitle="Capward sets up all four years around it."
           />
           <GradeLevelOptions value={year} onChange={setYear} />
+          <SectionHeader title="Used Capward before?" />
+          <ListCard>
+            <RestoreBackupRow />
+          </ListCard>
         </>
       )}
       {step === 'termSystem' && (

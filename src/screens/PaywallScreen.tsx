@@ -6,9 +6,12 @@ import { PaywallHeader, type PaywallReason } from '../billing/PaywallHeader'
 import { useAppState } from '../state/storeContext'
 import { hasCourses } from '../terms/termQueries'
 import { SPACING } from '../theme/layout'
+import { ListCard } from '../ui/Card'
 import { Gradient } from '../ui/Gradient'
 import { useBottomInset } from '../ui/insets'
+import { Column } from '../ui/Stack'
 import { PurchaseOptions } from './containers/PurchaseOptions'
+import { SaveBackupRow } from './containers/SaveBackupRow'
 
 export function PaywallScreen() {
   const paddingTop = useSafeAreaInsets().top
@@ -28,7 +31,14 @@ export function PaywallScreen() {
     <Gradient style={[styles.screen, { paddingTop }]}>
       {isFocused && <StatusBar style="light" />}
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-        <PaywallHeader reason={getReason()} />
+        <Column gap="lg">
+          <PaywallHeader reason={getReason()} />
+          {hasGrades && (
+            <ListCard>
+              <SaveBackupRow subtitle="No purchase needed" />
+            </ListCard>
+          )}
+        </Column>
         <PurchaseOptions />
       </ScrollView>
     </Gradient>

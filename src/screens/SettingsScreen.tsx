@@ -17,6 +17,8 @@ import { Text } from '../ui/Text'
 import { TextButton } from '../ui/TextButton'
 import { GpaSharingRow } from './containers/GpaSharingRow'
 import { PurchaseSettings } from './containers/PurchaseSettings'
+import { RestoreBackupRow } from './containers/RestoreBackupRow'
+import { SaveBackupRow } from './containers/SaveBackupRow'
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -62,6 +64,8 @@ export function SettingsScreen() {
       <SectionHeader title="Your data" />
       <ListCard>
         <GpaSharingRow />
+        <SaveBackupRow />
+        <RestoreBackupRow />
       </ListCard>
 
       <PurchaseSettings />

@@ -10,6 +10,7 @@ import {
 } from './billingActions'
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick'] }))
+afterEach(() => jest.useRealTimers())
 
 /** Launches once online, which caches the entitlement, and then switches billing to `mode`. */
 async function createCachedDevice(mode) {

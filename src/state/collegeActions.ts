@@ -10,7 +10,7 @@ import type { College, CustomCollege } from '../model/college'
 import { createShareMessage } from '../share/shareMessage'
 import type { AppStore } from './appStore'
 import { commitRecord } from './commit'
-import { showToast } from './toastActions'
+import { runWithErrorToast, showToast } from './toastActions'
 
 export function addCollege(store: AppStore, college: College, index?: number): Promise<boolean> {
   return commitRecord(store, (record) => insertDreamCollege(record, college, index))
@@ -39,9 +39,7 @@ export async function deleteCollege(store: AppStore, college: College): Promise<
 export async function shareDreamList(store: AppStore): Promise<void> {
   const { record, preferences } = store.getState()
   const gpa = preferences.includeGpaWhenSharing ? buildGpaBreakdown(record).currentGpa : null
-  try {
-    await store.services.sharing.shareText(createShareMessage(listDreamColleges(record), gpa))
-  } catch {
-    showToast(store, { message: 'Sharing didn’t work. Please try again.', isError: true })
-  }
+  await runWithErrorToast(store, 'Sharing didn’t work. Please try again.', () =>
+    store.services.sharing.shareText(createShareMessage(listDreamColleges(record), gpa)),
+  )
 }

@@ -1,10 +1,14 @@
 import type { AppStore } from './appStore'
-import { showToast } from './toastActions'
+import { runWithErrorToast } from './toastActions'
 
-export async function openExternalUrl(store: AppStore, url: string): Promise<void> {
-  try {
-    await store.services.links.openUrl(url)
-  } catch {
-    showToast(store, { message: `Your phone couldn’t open ${url}`, isError: true })
-  }
+export function openExternalUrl(store: AppStore, url: string): Promise<void> {
+  return runWithErrorToast(store, `Your phone couldn’t open ${url}`, () =>
+    store.services.links.openUrl(url),
+  )
+}
+
+export function openPhoneSettings(store: AppStore): Promise<void> {
+  return runWithErrorToast(store, 'Open your phone’s Settings app and choose Capward.', () =>
+    store.services.links.openSettings(),
+  )
 }

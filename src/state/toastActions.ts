@@ -15,6 +15,19 @@ export function showSaveError(store: AppStore, error: unknown): void {
   showToast(store, { message, isError: true })
 }
 
+/** Runs a platform call, and shows `errorMessage` if it rejects. */
+export async function runWithErrorToast(
+  store: AppStore,
+  errorMessage: string,
+  task: () => Promise<unknown>,
+): Promise<void> {
+  try {
+    await task()
+  } catch {
+    showToast(store, { message: errorMessage, isError: true })
+  }
+}
+
 export function dismissToast(store: AppStore): void {
   store.setState({ toast: null })
 }

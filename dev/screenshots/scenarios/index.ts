@@ -6,6 +6,7 @@ import { HOME_SCENARIOS } from './home'
 import { LAUNCH_SCENARIOS } from './launch'
 import { PAYWALL_SCENARIOS } from './paywall'
 import { PLAN_SCENARIOS } from './plan'
+import { REPORT_SCENARIOS } from './report'
 import { SCHOOL_SCENARIOS } from './schools'
 import { SETTINGS_SCENARIOS } from './settings'
 import { WRAP_UP_SCENARIOS } from './wrapUp'
@@ -20,5 +21,6 @@ export const SCENARIOS: Scenario[] = [
   ...PLAN_SCENARIOS,
   ...PAYWALL_SCENARIOS,
   ...SCHOOL_SCENARIOS,
+  ...REPORT_SCENARIOS,
   ...SETTINGS_SCENARIOS,
 ]

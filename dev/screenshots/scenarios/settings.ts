@@ -8,6 +8,7 @@ const openRules = [openSettings, tapControl(/^Grading rules/)]
 
 export const SETTINGS_SCENARIOS: Scenario[] = [
   { name: 'settings-main', record, steps: [openSettings] },
+  { name: 'settings-data-sources', record, steps: [openSettings, tapControl('Data sources')] },
   { name: 'settings-rules', record, steps: openRules },
   {
     name: 'settings-rules-errors',
