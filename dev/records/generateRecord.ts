@@ -18,14 +18,14 @@ const CATEGORY_WEIGHTS = { Tests: 40, Homework: 20, Labs: 20 }
 interface GeneratorOptions extends Omit<RecordSpec, 'terms'> {
   current: TermPosition
   classesPerYear: number
-  /** Above 0, each course gets three categories with this many scores, and an empty final. */
+  /** Above 0, each started course gets three categories of this many scores, and a final. */
   scoresPerCategory?: number
   isCurrentTermLocked?: boolean
   seed?: number
 }
 
 /** The Park-Miller generator. The returned function yields integers from 0 to `count` - 1. */
-function createRandomIndexGenerator(seed: number): (count: number) => number {
+export function createRandomIndexGenerator(seed: number): (count: number) => number {
   let state = seed
   return (count) => {
     state = (state * 48_271) % 2_147_483_647
@@ -72,7 +72,7 @@ export function generateRecord({
       ...course,
       [hasFinalGrade ? 'finalLetter' : 'targetLetter']:
         GRADE_POOL[getRandomIndex(GRADE_POOL.length)],
-      categories: scoresPerCategory > 0 ? generateCategories() : [],
+      categories: order <= 0 && scoresPerCategory > 0 ? generateCategories() : [],
     }))
     return { ...position, status: isLocked ? 'locked' : undefined, courses }
   }
