@@ -12,12 +12,14 @@ function isServerReady(url: string): Promise<boolean> {
   )
 }
 
-/** Starts the browser preview, or uses the one at PREVIEW_URL. */
-export async function startPreviewServer(): Promise<{ url: string; stop: () => void }> {
-  if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop: () => {} }
+/** Starts the browser preview, or uses the one at PREVIEW_URL. Disposing stops a started one. */
+export async function startPreviewServer(
+  expoFlags: string[] = [],
+): Promise<{ url: string } & Disposable> {
+  if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, [Symbol.dispose]: () => {} }
 
   const url = `http://localhost:${PORT}`
-  const expoArguments = ['start', 'dev', '--localhost', '--port', String(PORT)]
+  const expoArguments = ['start', 'dev', '--localhost', '--port', String(PORT), ...expoFlags]
   const server = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     env: { ...process.env, CI: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
@@ -30,5 +32,5 @@ export async function startPreviewServer(): Promise<{ url: string; stop: () => v
     }
     await delay(POLL_INTERVAL_MS)
   }
-  return { url, stop: () => server.kill() }
+  return { url, [Symbol.dispose]: () => server.kill() }
 }

@@ -21,7 +21,7 @@ async function captureScreenshots() {
   const outputDirectory = path.join('screenshots', values.width)
   console.log(`Capturing ${queue.length} scenarios into ${outputDirectory}`)
   await using browser = await launchChromium()
-  const server = await startPreviewServer()
+  using server = await startPreviewServer()
   const options = { url: server.url, width: Number(values.width), outputDirectory }
   const scenarioNameByWarning = new Map<string, string>()
 
@@ -39,7 +39,6 @@ async function captureScreenshots() {
   }
 
   await Promise.all(Array.from({ length: PARALLEL_PAGE_COUNT }, drainQueue))
-  server.stop()
   for (const [warning, name] of scenarioNameByWarning) {
     console.warn(`Console output in ${name}: ${warning}`)
   }
