@@ -100,7 +100,7 @@ export function ClassPicker({ year, terms, suggestions, onSubmit }: Props) {
           stickySectionHeadersEnabled={false}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          initialNumToRender={14}
+          windowSize={7}
           contentContainerStyle={styles.listContent}
           renderSectionHeader={renderSectionHeader}
           ItemSeparatorComponent={Divider}

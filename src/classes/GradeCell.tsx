@@ -1,4 +1,4 @@
-import { memo, type Ref } from 'react'
+import type { Ref } from 'react'
 import { StyleSheet, View, type ViewInstance } from 'react-native'
 import { joinSpokenParts } from '../format/text'
 import { getDisplayedGrade, isCountedInGpa } from '../gradebook/courseGrade'
@@ -21,22 +21,22 @@ export interface CellSelection {
   onPressCell: (courseId: string) => void
 }
 
-interface Props {
+export interface GradeCellProps {
   course: Course
   ruleSet: RuleSet
   termName: string
   termStatus: TermStatus
   /** The term is before the current one, so a missing grade is flagged. */
-  isPastTerm?: boolean
+  isPastTerm: boolean
   /** The course has another level than its row. */
-  hasLevelTag?: boolean
+  hasLevelTag: boolean
   isSelected: boolean
-  width?: number
+  width: number
   onPress: (courseId: string) => void
   ref?: Ref<ViewInstance>
 }
 
-export const GradeCell = memo(function GradeCell({
+export function GradeCell({
   course,
   ruleSet,
   termName,
@@ -47,7 +47,7 @@ export const GradeCell = memo(function GradeCell({
   width,
   onPress,
   ref,
-}: Props) {
+}: GradeCellProps) {
   const { colors } = useTheme()
   const grade = getDisplayedGrade(course, termStatus, ruleSet)
   const isMissing = isPastTerm && !grade && isCountedInGpa(course)
@@ -93,7 +93,7 @@ export const GradeCell = memo(function GradeCell({
       )}
     </Touchable>
   )
-})
+}
 
 const styles = StyleSheet.create({
   levelTag: {

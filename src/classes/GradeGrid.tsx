@@ -4,17 +4,20 @@ import type { RuleSet } from '../model/ruleSet'
 import type { Term } from '../model/term'
 import { compareTerms, type TermPosition } from '../terms/termQueries'
 import { SPACING } from '../theme/layout'
-import { useTheme } from '../theme/ThemeProvider'
+import { useIncrementalItems } from '../ui/IncrementalList'
 import { Row } from '../ui/Stack'
 import { Text } from '../ui/Text'
 import { useCardContentWidth } from '../ui/useCardContentWidth'
 import { useCompactFontScale } from '../ui/useCompactFontScale'
 import { useStableCallback } from '../ui/useStableCallback'
+import { describeClass } from './classLabels'
 import { listClassRows } from './classRows'
 import type { CellSelection } from './GradeCell'
 import { calculateGridLayout } from './gridLayout'
 import { GridNameCell } from './GridNameCell'
 import { GridTermColumn } from './GridTermColumn'
+
+const ROWS_PER_BATCH = 8
 
 interface Props extends CellSelection {
   terms: Term[]
@@ -25,11 +28,10 @@ interface Props extends CellSelection {
 
 /** A report card: the name column stays while the term columns scroll. */
 export function GradeGrid({ terms, currentTerm, onPressClass, ...columnProps }: Props) {
-  const { colors } = useTheme()
   const scrollRef = useRef<ScrollViewInstance>(null)
   const handlePressClass = useStableCallback(onPressClass)
   const layout = calculateGridLayout(useCardContentWidth(), terms.length, useCompactFontScale())
-  const rows = listClassRows(terms)
+  const rows = useIncrementalItems(listClassRows(terms), ROWS_PER_BATCH)
   const selectedTermIndex = terms.findIndex((term) =>
     term.courses.some(({ id }) => id === columnProps.selectedCourseId),
   )
@@ -49,16 +51,15 @@ export function GradeGrid({ terms, currentTerm, onPressClass, ...columnProps }: 
           </Text>
         </Row>
         {rows.map(({ classId, lastCourse }) => (
-          <View
+          <GridNameCell
             key={classId}
-            style={[styles.nameSlot, { height: layout.rowHeight, borderColor: colors.border }]}
-          >
-            <GridNameCell
-              course={lastCourse}
-              isWrapped={layout.isNameWrapped}
-              onPress={handlePressClass}
-            />
-          </View>
+            classId={classId}
+            name={lastCourse.name}
+            description={describeClass(lastCourse)}
+            height={layout.rowHeight}
+            isWrapped={layout.isNameWrapped}
+            onPress={handlePressClass}
+          />
         ))}
       </View>
       <ScrollView
@@ -85,7 +86,6 @@ export function GradeGrid({ terms, currentTerm, onPressClass, ...columnProps }: 
 }
 
 const styles = StyleSheet.create({
-  nameSlot: { borderTopWidth: 1 },
   // Extends to the edge of the card, so that a partly visible column shows that the grid scrolls.
   terms: { marginRight: -SPACING.lg },
   termsContent: { paddingRight: SPACING.lg },

@@ -1,42 +1,55 @@
 import { memo } from 'react'
-import { StyleSheet } from 'react-native'
-import type { Course } from '../model/course'
+import { StyleSheet, View } from 'react-native'
+import { useTheme } from '../theme/ThemeProvider'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
-import { describeClass } from './classLabels'
 
 interface Props {
-  course: Course
+  classId: string
+  name: string
+  description: string
+  height: number
   isWrapped: boolean
   onPress: (classId: string) => void
 }
 
-export const GridNameCell = memo(function GridNameCell({ course, isWrapped, onPress }: Props) {
+export const GridNameCell = memo(function GridNameCell({
+  classId,
+  name,
+  description,
+  height,
+  isWrapped,
+  onPress,
+}: Props) {
+  const { colors } = useTheme()
   return (
-    <Touchable
-      aria-label={`Edit ${course.name}, ${describeClass(course)}`}
-      onPress={() => onPress(course.classId)}
-      style={styles.cell}
-    >
-      <Text
-        variant={isWrapped ? 'footnoteMedium' : 'bodyMedium'}
-        numberOfLines={isWrapped ? 2 : 1}
-        isCompact
+    <View style={[styles.slot, { height, borderColor: colors.border }]}>
+      <Touchable
+        aria-label={`Edit ${name}, ${description}`}
+        onPress={() => onPress(classId)}
+        style={styles.button}
       >
-        {course.name}
-      </Text>
-      <Text
-        variant={isWrapped ? 'caption' : 'footnote'}
-        color="textMuted"
-        numberOfLines={1}
-        isCompact
-      >
-        {describeClass(course)}
-      </Text>
-    </Touchable>
+        <Text
+          variant={isWrapped ? 'footnoteMedium' : 'bodyMedium'}
+          numberOfLines={isWrapped ? 2 : 1}
+          isCompact
+        >
+          {name}
+        </Text>
+        <Text
+          variant={isWrapped ? 'caption' : 'footnote'}
+          color="textMuted"
+          numberOfLines={1}
+          isCompact
+        >
+          {description}
+        </Text>
+      </Touchable>
+    </View>
   )
 })
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, justifyContent: 'center' },
+  slot: { borderTopWidth: 1 },
+  button: { flex: 1, justifyContent: 'center' },
 })

@@ -1,4 +1,6 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
+import type { Course } from '../model/course'
 import type { RuleSet } from '../model/ruleSet'
 import type { Term } from '../model/term'
 import { getTermName, getTermShortName } from '../terms/termLabels'
@@ -7,7 +9,7 @@ import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Stack'
 import { Text } from '../ui/Text'
 import { findRowCourse, type ClassRow } from './classRows'
-import { GradeCell, type CellSelection } from './GradeCell'
+import { GradeCell, type CellSelection, type GradeCellProps } from './GradeCell'
 import type { GridLayout } from './gridLayout'
 
 interface Props extends CellSelection {
@@ -28,7 +30,6 @@ export function GridTermColumn({
   selectedCellRef,
   onPressCell,
 }: Props) {
-  const { colors } = useTheme()
   const { cellWidth, columnWidth, headerHeight, rowHeight, isCellNarrow } = layout
   return (
     <View style={{ width: columnWidth }}>
@@ -46,30 +47,40 @@ export function GridTermColumn({
         const course = findRowCourse(row, term.id)
         const isSelected = course?.id === selectedCourseId
         return (
-          <View
+          <GridSlot
             key={row.classId}
-            style={[styles.slot, { height: rowHeight, borderColor: colors.border }]}
-          >
-            {course && (
-              <GradeCell
-                ref={isSelected ? selectedCellRef : undefined}
-                course={course}
-                ruleSet={ruleSet}
-                termName={getTermName(term)}
-                termStatus={term.status}
-                isPastTerm={isPastTerm}
-                hasLevelTag={course.level !== row.lastCourse.level}
-                isSelected={isSelected}
-                width={cellWidth}
-                onPress={onPressCell}
-              />
-            )}
-          </View>
+            ref={isSelected ? selectedCellRef : undefined}
+            height={rowHeight}
+            course={course}
+            ruleSet={ruleSet}
+            termName={getTermName(term)}
+            termStatus={term.status}
+            isPastTerm={isPastTerm}
+            hasLevelTag={course?.level !== row.lastCourse.level}
+            isSelected={isSelected}
+            width={cellWidth}
+            onPress={onPressCell}
+          />
         )
       })}
     </View>
   )
 }
+
+interface SlotProps extends Omit<GradeCellProps, 'course'> {
+  /** Undefined when the class has no course in this term. */
+  course: Course | undefined
+  height: number
+}
+
+const GridSlot = memo(function GridSlot({ course, height, ...cellProps }: SlotProps) {
+  const { colors } = useTheme()
+  return (
+    <View style={[styles.slot, { height, borderColor: colors.border }]}>
+      {course && <GradeCell course={course} {...cellProps} />}
+    </View>
+  )
+})
 
 const styles = StyleSheet.create({
   header: { alignSelf: 'flex-end', gap: 2 },

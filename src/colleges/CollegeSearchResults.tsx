@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list'
-import { memo, useMemo } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { memo, useEffect, useMemo, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 import { formatCount } from '../format/text'
 import type { College } from '../model/college'
@@ -42,11 +42,14 @@ export function CollegeSearchResults({
     const customColleges = dreamColleges.filter((college) => !college.builtIn)
     return searchColleges(query, [...customColleges, ...BUILT_IN_COLLEGES])
   }, [query, dreamColleges])
+  const listRef = useRef<FlashListRef<College>>(null)
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query])
 
   return (
     <FlashList
-      // A new key scrolls back to the best match.
-      key={query}
+      ref={listRef}
+      // The default would keep the previous results' first row in view, not the best match.
+      maintainVisibleContentPosition={{ disabled: true }}
       data={results}
       keyExtractor={(college) => college.id}
       keyboardShouldPersistTaps="handled"

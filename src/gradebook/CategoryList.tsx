@@ -1,5 +1,6 @@
 import type { Category } from '../model/category'
 import { Footnote } from '../ui/Footnote'
+import { IncrementalList } from '../ui/IncrementalList'
 import { Notice } from '../ui/Notice'
 import { SectionHeader } from '../ui/SectionHeader'
 import { TextButton } from '../ui/TextButton'
@@ -35,16 +36,18 @@ export function CategoryList({
       {weightError && (
         <Notice tone="danger" title={weightError} message="Your percent uses them as they are." />
       )}
-      {categories.map((category) => (
-        <CategoryCard
-          key={category.id}
-          category={category}
-          scoreImpacts={scoreImpacts}
-          isLocked={isLocked}
-          onAddScore={onAddScore}
-          onPressScore={handlePressScore}
-        />
-      ))}
+      <IncrementalList batchSize={1}>
+        {categories.map((category) => (
+          <CategoryCard
+            key={category.id}
+            category={category}
+            scoreImpacts={scoreImpacts}
+            isLocked={isLocked}
+            onAddScore={onAddScore}
+            onPressScore={handlePressScore}
+          />
+        ))}
+      </IncrementalList>
       {scoreImpacts.size > 0 && (
         <Footnote>The + and − figures show how much each score moves your class percent.</Footnote>
       )}

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { FlatList } from 'react-native'
 import { formatOptionalGpa } from '../format/numbers'
 import { formatCount } from '../format/text'
 import { GpaEquationCard } from '../gpa/GpaEquationCard'
@@ -10,7 +11,8 @@ import { useGpaBreakdown } from '../state/derivedData'
 import { useRecord } from '../state/useRecord'
 import { ListCard } from '../ui/Card'
 import { ListRow } from '../ui/ListRow'
-import { Screen } from '../ui/Screen'
+import { getContentScrollProps, ScreenFrame, useContentBottomPadding } from '../ui/Screen'
+import { Column } from '../ui/Stack'
 import { Text } from '../ui/Text'
 import { NoGradesState } from './containers/NoGradesState'
 
@@ -18,11 +20,12 @@ import { NoGradesState } from './containers/NoGradesState'
 export function GpaBreakdownScreen() {
   const record = useRecord()
   const [kind, setKind] = useState<GpaKind>('weighted')
+  const scrollProps = getContentScrollProps(useContentBottomPadding())
   const { termResults, currentGpa, transcriptGpa } = useGpaBreakdown(record)
   const latestFirstResults = termResults.filter(({ term }) => term.courses.length > 0).reverse()
 
-  return (
-    <Screen>
+  const summary = (
+    <Column gap="md">
       <GpaKindControl value={kind} onChange={setKind} />
       {currentGpa ? (
         <GpaEquationCard gpa={currentGpa} kind={kind} />
@@ -30,28 +33,43 @@ export function GpaBreakdownScreen() {
         <NoGradesState message="With your first grade, every step of the math shows up here." />
       )}
       <GpaStepsCard ruleSet={record.ruleSet} kind={kind} />
-      {latestFirstResults.map((termResult) => (
-        <TermBreakdownTable
-          key={termResult.term.id}
-          termResult={termResult}
-          ruleSet={record.ruleSet}
-          kind={kind}
-          isCurrentTerm={termResult === termResults.at(-1)}
-        />
-      ))}
-      {currentGpa && (
-        <ListCard>
-          <ListRow
-            title="Transcript GPA"
-            subtitle={
-              transcriptGpa
-                ? `Locked terms only, ${formatCount(transcriptGpa.credits, 'credit')}`
-                : 'Lock a term to start your transcript'
-            }
-            trailing={<Text variant="subheading">{formatOptionalGpa(transcriptGpa?.[kind])}</Text>}
+    </Column>
+  )
+  const transcriptCard = (
+    <ListCard>
+      <ListRow
+        title="Transcript GPA"
+        subtitle={
+          transcriptGpa
+            ? `Locked terms only, ${formatCount(transcriptGpa.credits, 'credit')}`
+            : 'Lock a term to start your transcript'
+        }
+        trailing={<Text variant="subheading">{formatOptionalGpa(transcriptGpa?.[kind])}</Text>}
+      />
+    </ListCard>
+  )
+
+  return (
+    <ScreenFrame>
+      <FlatList
+        {...scrollProps}
+        data={latestFirstResults}
+        keyExtractor={({ term }) => term.id}
+        // One item is a table of up to 30 rows.
+        initialNumToRender={1}
+        maxToRenderPerBatch={1}
+        windowSize={5}
+        ListHeaderComponent={summary}
+        ListFooterComponent={transcriptCard}
+        renderItem={({ item }) => (
+          <TermBreakdownTable
+            termResult={item}
+            ruleSet={record.ruleSet}
+            kind={kind}
+            isCurrentTerm={item === termResults.at(-1)}
           />
-        </ListCard>
-      )}
-    </Screen>
+        )}
+      />
+    </ScreenFrame>
   )
 }

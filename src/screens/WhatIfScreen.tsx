@@ -20,9 +20,12 @@ import { useRecord } from '../state/useRecord'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { Footnote } from '../ui/Footnote'
+import { IncrementalList } from '../ui/IncrementalList'
 import { Screen } from '../ui/Screen'
 import { Row } from '../ui/Stack'
 import { LeaveGuard } from './containers/LeaveGuard'
+
+const CARDS_PER_BATCH = 4
 
 export function WhatIfScreen({ navigation, route }: ScreenProps<'WhatIf'>) {
   const store = useAppStore()
@@ -81,21 +84,23 @@ export function WhatIfScreen({ navigation, route }: ScreenProps<'WhatIf'>) {
         </Row>
       }
     >
-      {plannedClasses.map((plannedClass) => {
-        const { level, targetLetter } = applyDraftToCourse(plannedClass.lastCourse, draft)
-        return (
-          <WhatIfCard
-            key={plannedClass.classId}
-            plannedClass={plannedClass}
-            ruleSet={plan.ruleSet}
-            assumedLetter={plan.assumedLetter}
-            level={level}
-            targetLetter={targetLetter}
-            isChanged={plannedClass.courses.some(({ id }) => draft.has(id))}
-            onChange={changeCourses}
-          />
-        )
-      })}
+      <IncrementalList batchSize={CARDS_PER_BATCH}>
+        {plannedClasses.map((plannedClass) => {
+          const { level, targetLetter } = applyDraftToCourse(plannedClass.lastCourse, draft)
+          return (
+            <WhatIfCard
+              key={plannedClass.classId}
+              plannedClass={plannedClass}
+              ruleSet={plan.ruleSet}
+              assumedLetter={plan.assumedLetter}
+              level={level}
+              targetLetter={targetLetter}
+              isChanged={plannedClass.courses.some(({ id }) => draft.has(id))}
+              onChange={changeCourses}
+            />
+          )
+        })}
+      </IncrementalList>
       {plan.remainingCourses.some(({ liveLetter }) => liveLetter) && (
         <Footnote>Classes in progress count at the letter that their scores give today.</Footnote>
       )}

@@ -17,11 +17,14 @@ import { getTermLabel, getTermName } from '../terms/termLabels'
 import { Card, ListCard } from '../ui/Card'
 import { Confetti } from '../ui/Confetti'
 import { playSelectionHaptic } from '../ui/haptics'
+import { useIncrementalItems } from '../ui/IncrementalList'
 import { Screen } from '../ui/Screen'
 import { StepTitle } from '../ui/ScreenTitle'
 import { NoGradesState } from './containers/NoGradesState'
 import { LockControls, UnlockControls } from './containers/TermLockControls'
 import { useGradeEntry } from './containers/useGradeEntry'
+
+const ROWS_PER_BATCH = 8
 
 export function WrapUpScreen({ navigation, route }: ScreenProps<'WrapUp'>) {
   const store = useAppStore()
@@ -30,6 +33,7 @@ export function WrapUpScreen({ navigation, route }: ScreenProps<'WrapUp'>) {
   const [lockOutcome, setLockOutcome] = useState<'refused' | 'locked' | null>(null)
   const { pickerProps, pickerHeight, cellSelection, scrollRef } = useGradeEntry([term], ruleSet)
   const { selectedCourseId, selectedCellRef, onPressCell } = cellSelection
+  const visibleCourses = useIncrementalItems(term.courses, ROWS_PER_BATCH)
   const title = `Wrap up ${getTermName(term)}`
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title])
 
@@ -97,7 +101,7 @@ export function WrapUpScreen({ navigation, route }: ScreenProps<'WrapUp'>) {
         />
       )}
       <ListCard>
-        {term.courses.map((course) => (
+        {visibleCourses.map((course) => (
           <FinalGradeRow
             key={course.id}
             ref={course.id === selectedCourseId ? selectedCellRef : undefined}

@@ -63,7 +63,9 @@ export function useContentBottomPadding(): number {
 }
 
 /** The props of a scroll view that holds a screen's column of cards. */
-export function getContentScrollProps(paddingBottom: number): ScrollViewProps {
+export function getContentScrollProps(
+  paddingBottom: number,
+): Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'contentContainerStyle'> {
   return {
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [styles.content, { paddingBottom }],

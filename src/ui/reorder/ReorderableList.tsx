@@ -1,17 +1,22 @@
 import { useMemo, useState, type ReactNode } from 'react'
-import { View, type ScrollViewInstance } from 'react-native'
-import type { AnimatedRef, SharedValue } from 'react-native-reanimated'
-import { sumBy } from '../../model/lists'
+import { StyleSheet, type ScrollViewInstance } from 'react-native'
+import Animated, {
+  useAnimatedStyle,
+  type AnimatedRef,
+  type SharedValue,
+} from 'react-native-reanimated'
 import { playSelectionHaptic } from '../haptics'
+import { IncrementalList } from '../IncrementalList'
 import { useContentBottomPadding } from '../Screen'
 import { useStableCallback } from '../useStableCallback'
 import { ReorderableRow } from './ReorderableRow'
-import type { RowHeights } from './reorderGeometry'
 import { useReorderState } from './useReorderState'
+
+const ROWS_PER_BATCH = 6
 
 interface Props<Item> {
   items: Item[]
-  /** The enclosing scroll view. */
+  /** The enclosing scroll view, and its vertical offset. */
   scrollRef: AnimatedRef<ScrollViewInstance>
   scrollOffset: SharedValue<number>
   /** Must place `handle` in the row. */
@@ -30,21 +35,19 @@ export function ReorderableList<Item extends { id: string; name: string }>({
   renderItem,
   onMove,
 }: Props<Item>) {
-  const [heights, setHeights] = useState<RowHeights>({})
   const [draggedId, setDraggedId] = useState<string | null>(null)
   const [hasDragged, setHasDragged] = useState(false)
   const ids = useMemo(() => items.map(({ id }) => id), [items])
-  const listHeight = sumBy(ids, (id) => heights[id] ?? 0)
   const bottomInset = useContentBottomPadding()
   const state = useReorderState({
     ids,
-    heights,
-    listHeight,
     scrollRef,
     scrollOffset,
     bottomInset,
     isDragging: draggedId !== null,
   })
+  const { listHeight } = state
+  const heightStyle = useAnimatedStyle(() => ({ height: listHeight.get() }))
 
   const handleDragStart = useStableCallback((id: string) => {
     playSelectionHaptic()
@@ -57,24 +60,29 @@ export function ReorderableList<Item extends { id: string; name: string }>({
   })
 
   return (
-    <View style={{ height: listHeight, zIndex: 1 }}>
-      {items.map((item, index) => (
-        <ReorderableRow
-          key={item.id}
-          id={item.id}
-          name={item.name}
-          index={index}
-          rowCount={items.length}
-          heights={heights}
-          state={state}
-          isDragged={item.id === draggedId}
-          isAnimated={hasDragged}
-          onHeightChange={(id, height) => setHeights((previous) => ({ ...previous, [id]: height }))}
-          onDragStart={handleDragStart}
-          onMove={handleMove}
-          renderContent={(handle) => renderItem(item, handle)}
-        />
-      ))}
-    </View>
+    <Animated.View style={[styles.list, heightStyle]}>
+      <IncrementalList batchSize={ROWS_PER_BATCH}>
+        {items.map((item, index) => (
+          <ReorderableRow
+            key={item.id}
+            id={item.id}
+            name={item.name}
+            index={index}
+            rowCount={items.length}
+            state={state}
+            isDragged={item.id === draggedId}
+            isAnimated={hasDragged}
+            onDragStart={handleDragStart}
+            onMove={handleMove}
+            renderContent={(handle) => renderItem(item, handle)}
+          />
+        ))}
+      </IncrementalList>
+    </Animated.View>
   )
 }
+
+const styles = StyleSheet.create({
+  // The shadow of a dragged row falls over the content that follows the list.
+  list: { zIndex: 1 },
+})

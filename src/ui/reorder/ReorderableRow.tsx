@@ -8,7 +8,7 @@ import { DURATION_MS } from '../../theme/motion'
 import { useTheme } from '../../theme/ThemeProvider'
 import { Divider } from '../Card'
 import { Icon } from '../Icon'
-import { getRowTop, type RowHeights } from './reorderGeometry'
+import { getRowTop } from './reorderGeometry'
 import type { ReorderState } from './useReorderState'
 
 const DRAG_THRESHOLD = 2
@@ -18,12 +18,10 @@ interface Props {
   name: string
   index: number
   rowCount: number
-  heights: RowHeights
   state: ReorderState
   isDragged: boolean
   /** False until the first drag, so that rows do not slide into place as they are measured. */
   isAnimated: boolean
-  onHeightChange: (id: string, height: number) => void
   onDragStart: (id: string) => void
   onMove: (id: string, index: number) => void
   renderContent: (handle: ReactNode) => ReactNode
@@ -34,11 +32,9 @@ export function ReorderableRow({
   name,
   index,
   rowCount,
-  heights,
-  state: { order, drag, dragPosition, scrollOffset },
+  state: { order, heights, drag, dragPosition, scrollOffset },
   isDragged,
   isAnimated,
-  onHeightChange,
   onDragStart,
   onMove,
   renderContent,
@@ -53,7 +49,7 @@ export function ReorderableRow({
       if (drag.get()) return
       drag.set({
         id,
-        origin: getRowTop(order.get(), heights, id) - scrollOffset.get(),
+        origin: getRowTop(order.get(), heights.get(), id) - scrollOffset.get(),
         translationY,
         pointerY: absoluteY,
       })
@@ -74,14 +70,24 @@ export function ReorderableRow({
 
   const positionStyle = useAnimatedStyle(() => {
     const position = dragPosition.get()
-    if (position?.id === id) return { transform: [{ translateY: position.top }] }
-    const top = getRowTop(order.get(), heights, id)
+    if (position?.id === id) return { opacity: 1, transform: [{ translateY: position.top }] }
+    const top = getRowTop(order.get(), heights.get(), id)
     return {
+      // Hidden until its height, and so its position, is known.
+      opacity: heights.get()[id] === undefined ? 0 : 1,
       transform: [
         { translateY: isAnimated ? withTiming(top, { duration: DURATION_MS.short }) : top },
       ],
     }
   })
+
+  function setHeight(height: number) {
+    // modify runs on the UI thread, so rows that are measured in one frame do not overwrite each other.
+    heights.modify((current) => {
+      'worklet'
+      return { ...current, [id]: height }
+    })
+  }
 
   const moveActions = [
     { name: 'moveUp', label: 'Move up', index: index - 1 },
@@ -108,10 +114,10 @@ export function ReorderableRow({
 
   return (
     <Animated.View
-      onLayout={({ nativeEvent }) => onHeightChange(id, nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[
         styles.row,
-        heights[id] === undefined && styles.invisible,
+
         isDragged && [
           styles.dragged,
           getFloatingShadow(colors),

@@ -5,12 +5,15 @@ export type RowHeights = Record<string, number>
 const EDGE_ZONE_HEIGHT = 72
 const MAX_SCROLL_POINTS_PER_MS = 0.7
 
+export function sumRowHeights(ids: string[], heights: RowHeights): number {
+  'worklet'
+  return ids.reduce((sum, id) => sum + (heights[id] ?? 0), 0)
+}
+
 /** The total height of the rows in front of `id`. */
 export function getRowTop(order: string[], heights: RowHeights, id: string): number {
   'worklet'
-  return order
-    .slice(0, order.indexOf(id))
-    .reduce((top, otherId) => top + (heights[otherId] ?? 0), 0)
+  return sumRowHeights(order.slice(0, order.indexOf(id)), heights)
 }
 
 /** Moves `id` to the slot whose top is nearest to `rowTop`. */

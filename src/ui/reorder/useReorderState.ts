@@ -10,7 +10,12 @@ import {
   type AnimatedRef,
   type SharedValue,
 } from 'react-native-reanimated'
-import { getEdgeScrollSpeed, getOrderForDrag, type RowHeights } from './reorderGeometry'
+import {
+  getEdgeScrollSpeed,
+  getOrderForDrag,
+  sumRowHeights,
+  type RowHeights,
+} from './reorderGeometry'
 
 interface Drag {
   id: string
@@ -23,8 +28,6 @@ interface Drag {
 
 interface Options {
   ids: string[]
-  heights: RowHeights
-  listHeight: number
   scrollRef: AnimatedRef<ScrollViewInstance>
   scrollOffset: SharedValue<number>
   /** The part of the scroll view's bottom that the tab bar covers. */
@@ -35,20 +38,20 @@ interface Options {
 /** The shared values of a drag. It keeps `order` under the pointer and scrolls at the edges. */
 export function useReorderState({
   ids,
-  heights,
-  listHeight,
   scrollRef,
   scrollOffset,
   bottomInset,
   isDragging,
 }: Options) {
   const order = useSharedValue(ids)
+  const heights = useSharedValue<RowHeights>({})
   const drag = useSharedValue<Drag | null>(null)
+  const listHeight = useDerivedValue(() => sumRowHeights(order.get(), heights.get()))
 
   const dragPosition = useDerivedValue(() => {
     const current = drag.get()
     if (!current) return null
-    const maxTop = listHeight - (heights[current.id] ?? 0)
+    const maxTop = listHeight.get() - (heights.get()[current.id] ?? 0)
     const top = current.origin + current.translationY + scrollOffset.get()
     return { id: current.id, top: Math.min(Math.max(top, 0), maxTop), maxTop }
   })
@@ -57,7 +60,7 @@ export function useReorderState({
     () => dragPosition.get(),
     (position) => {
       if (!position) return
-      const nextOrder = getOrderForDrag(order.get(), heights, position.id, position.top)
+      const nextOrder = getOrderForDrag(order.get(), heights.get(), position.id, position.top)
       if (nextOrder.indexOf(position.id) !== order.get().indexOf(position.id)) order.set(nextOrder)
     },
   )
@@ -88,7 +91,7 @@ export function useReorderState({
     if (!isDragging) order.set(ids)
   }, [order, ids, isDragging])
 
-  return { order, drag, dragPosition, scrollOffset }
+  return { order, heights, listHeight, drag, dragPosition, scrollOffset }
 }
 
 export type ReorderState = ReturnType<typeof useReorderState>
