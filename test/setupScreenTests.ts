@@ -14,6 +14,9 @@ setUpTests()
 
 let consoleMessages = []
 
+// Reanimated initializes in a timer that it sets on import. It must fire before timers are faked.
+beforeAll(() => new Promise((resolve) => setTimeout(resolve)))
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 8, 12), doNotFake: ['nextTick', 'queueMicrotask'] })
   consoleMessages = []

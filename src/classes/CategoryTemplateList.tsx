@@ -16,9 +16,10 @@ interface Props {
   templates: CategoryTemplate[]
   onSelect: (categories: CategoryDetails[]) => void
   onCreateOwn: () => void
+  onEnterGrade: () => void
 }
 
-export function CategoryTemplateList({ templates, onSelect, onCreateOwn }: Props) {
+export function CategoryTemplateList({ templates, onSelect, onCreateOwn, onEnterGrade }: Props) {
   return (
     <>
       <SectionHeader title="How is this class graded?" />
@@ -33,6 +34,14 @@ export function CategoryTemplateList({ templates, onSelect, onCreateOwn }: Props
           />
         ))}
         <AddRow label="Enter my own categories" onPress={onCreateOwn} />
+      </ListCard>
+      <SectionHeader title="Already know your grade?" />
+      <ListCard>
+        <ListRow
+          title="Enter a letter or percent"
+          leading={<IconBadge icon="create-outline" />}
+          onPress={onEnterGrade}
+        />
       </ListCard>
     </>
   )

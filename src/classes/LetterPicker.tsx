@@ -20,10 +20,12 @@ import { PercentEntry } from './PercentEntry'
 export interface LetterPickerProps {
   termCourse: TermCourse
   ruleSet: RuleSet
-  isLastEntry: boolean
+  /** Another cell gets selected after `onSubmit`. */
+  hasNextEntry?: boolean
   onSubmit: (grade: GradeInput) => void
   onClose: () => void
-  onHeightChange: (height: number) => void
+  /** With it, the screen behind stays usable and must keep its content clear of the sheet. */
+  onHeightChange?: (height: number) => void
   /** A row under the keys. */
   footer?: ReactNode
 }
@@ -31,7 +33,7 @@ export interface LetterPickerProps {
 export function LetterPicker({
   termCourse,
   ruleSet,
-  isLastEntry,
+  hasNextEntry,
   onSubmit,
   onClose,
   onHeightChange,
@@ -49,12 +51,12 @@ export function LetterPicker({
   }
 
   return (
-    <SheetFrame isModal={false} onClose={onClose}>
+    <SheetFrame isModal={!onHeightChange} onClose={onClose}>
       <BottomSheetView>
         <Column
           gap="sm"
           onLayout={({ nativeEvent }) =>
-            onHeightChange(nativeEvent.layout.height + SHEET_HANDLE_HEIGHT)
+            onHeightChange?.(nativeEvent.layout.height + SHEET_HANDLE_HEIGHT)
           }
           style={[styles.content, { paddingBottom }]}
         >
@@ -64,7 +66,7 @@ export function LetterPicker({
                 {course.name}
               </Text>
               <Text variant="footnote" color="textMuted" numberOfLines={1} isCompact>
-                {joinDetails(termText, isLastEntry ? 'last class' : 'moves on after you tap')}
+                {joinDetails(termText, hasNextEntry && 'moves on after you tap')}
               </Text>
             </Column>
             <TextButton

@@ -1,4 +1,5 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
+import type { TextInputInstance } from 'react-native'
 import { createDecimalField } from '../format/decimalField'
 import { percentSchema } from '../model/course'
 import type { RuleSet } from '../model/ruleSet'
@@ -20,18 +21,21 @@ interface Props {
 export function PercentEntry({ ruleSet, onSubmit, onCancel }: Props) {
   const [text, setText] = useState('')
   const [isErrorVisible, setIsErrorVisible] = useState(false)
+  const inputRef = useRef<TextInputInstance>(null)
   const result = percentField.safeParse(text)
 
   function submitPercent() {
     setIsErrorVisible(!result.success)
     if (!result.success) return
     setText('')
+    inputRef.current?.focus()
     onSubmit(result.data)
   }
 
   return (
     <>
       <TextField
+        ref={inputRef}
         label="Final grade as a percent"
         variant="subheading"
         isNumeric

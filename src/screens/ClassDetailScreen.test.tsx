@@ -41,6 +41,15 @@ it('creates the categories of a template with one tap', async () => {
   expect(screen.getAllByRole('button', { name: /^Add score to/ })).toHaveLength(4)
 })
 
+it('takes a final letter for a class without categories', async () => {
+  await openClass({})
+  await pressButton('Enter a letter or percent')
+
+  await pressButton('B')
+
+  expect(screen.getByLabelText('Final grade: B')).toBeOnTheScreen()
+})
+
 it('prefills the last possible points of the category', async () => {
   await openClass()
 

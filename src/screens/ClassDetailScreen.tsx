@@ -22,6 +22,7 @@ import { TextButton } from '../ui/TextButton'
 import { ClassFormSheet } from './containers/ClassFormSheet'
 import {
   CategorySheet,
+  GradeSheet,
   ScoreSheet,
   TrialScoreSheet,
   type ScoreSheetTarget,
@@ -31,7 +32,9 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetai
   const { courseId } = route.params
   const store = useAppStore()
   const { terms, ruleSet } = useRecord()
-  const [openSheet, setOpenSheet] = useState<'class' | 'categories' | 'trial' | null>(null)
+  const [openSheet, setOpenSheet] = useState<'class' | 'grade' | 'categories' | 'trial' | null>(
+    null,
+  )
   const [scoreTarget, setScoreTarget] = useState<ScoreSheetTarget | null>(null)
   const termCourse = findTermCourse(terms, courseId)
   const title = termCourse?.course.name ?? ''
@@ -118,6 +121,7 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetai
           templates={listCategoryTemplates(terms, termCourse)}
           onSelect={(details) => saveCategories(store, courseId, details)}
           onCreateOwn={() => setOpenSheet('categories')}
+          onEnterGrade={() => setOpenSheet('grade')}
         />
       )}
 
@@ -129,6 +133,7 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetai
         />
       )}
       {openSheet === 'categories' && <CategorySheet course={course} onClose={closeSheet} />}
+      {openSheet === 'grade' && <GradeSheet termCourse={termCourse} onClose={closeSheet} />}
       {openSheet === 'trial' && <TrialScoreSheet course={course} onClose={closeSheet} />}
       {scoreTarget && (
         <ScoreSheet course={course} target={scoreTarget} onClose={() => setScoreTarget(null)} />

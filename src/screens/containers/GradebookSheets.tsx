@@ -1,4 +1,5 @@
 import { v4 as createId } from 'uuid'
+import { LetterPicker } from '../../classes/LetterPicker'
 import { buildGpaBreakdown } from '../../gpa/gpaBreakdown'
 import { describeGpaPair } from '../../gpa/gpaLabels'
 import { CategoryForm } from '../../gradebook/CategoryForm'
@@ -12,16 +13,42 @@ import {
 } from '../../gradebook/scoreFormValues'
 import { TrialScoreForm } from '../../gradebook/TrialScoreForm'
 import type { Course } from '../../model/course'
+import { setGrade } from '../../state/classActions'
 import { deleteScore, saveCategories, saveScore } from '../../state/gradebookActions'
 import { useAppStore } from '../../state/storeContext'
 import { useRecord } from '../../state/useRecord'
-import { updateCourse } from '../../terms/courseUpdates'
+import { updateCourse, type GradeInput } from '../../terms/courseUpdates'
+import type { TermCourse } from '../../terms/termQueries'
 import { playSelectionHaptic } from '../../ui/haptics'
 import { Sheet } from '../../ui/sheet/Sheet'
 
 interface Props {
   course: Course
   onClose: () => void
+}
+
+export function GradeSheet({
+  termCourse,
+  onClose,
+}: {
+  termCourse: TermCourse
+  onClose: () => void
+}) {
+  const store = useAppStore()
+  const { ruleSet } = useRecord()
+  function submitGrade(grade: GradeInput) {
+    playSelectionHaptic()
+    onClose()
+    void setGrade(store, termCourse.course.id, grade)
+  }
+  return (
+    <LetterPicker
+      termCourse={termCourse}
+      ruleSet={ruleSet}
+      onSubmit={submitGrade}
+      onClose={onClose}
+    />
+  )
 }
 
 export function CategorySheet({ course, onClose }: Props) {

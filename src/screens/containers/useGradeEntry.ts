@@ -48,7 +48,7 @@ export function useGradeEntry(terms: Term[], ruleSet: RuleSet) {
   const pickerProps: LetterPickerProps | undefined = termCourse && {
     termCourse,
     ruleSet,
-    isLastEntry: findNextEntryId(entryOrder, termCourse.course.id) === null,
+    hasNextEntry: findNextEntryId(entryOrder, termCourse.course.id) !== null,
     onSubmit: submitGrade,
     onClose: () => selectCourse(null),
     onHeightChange: setPickerHeight,
