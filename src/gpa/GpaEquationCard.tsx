@@ -17,11 +17,13 @@ export function GpaEquationCard({ gpa, kind }: { gpa: Gpa; kind: GpaKind }) {
   const credits = formatDecimal(gpa.credits)
   const result = formatGpa(gpa[kind])
   return (
-    <GradientCard
-      accessible
-      aria-label={`${points} total points divided by ${credits} credits is ${result}`}
-    >
-      <Row wrap justify="space-between">
+    <GradientCard>
+      <Row
+        wrap
+        justify="space-between"
+        accessible
+        aria-label={`${points} total points divided by ${credits} credits is ${result}`}
+      >
         <Operand value={points} label="total points" />
         <Text variant="subheading" color="onGradientMuted">
           ÷

@@ -13,7 +13,9 @@ export function Toggle({ label, value, onChange }: Props) {
   const { colors } = useTheme()
   return (
     <Switch
-      aria-label={label}
+      accessible
+      // Switch passes its props straight to the native view, which does not read aria-label.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       thumbColor={colors.controlThumb}
