@@ -3,6 +3,7 @@ import type { GpaKind } from '../model/goal'
 import { GradientCard } from '../ui/Gradient'
 import { Column, Row } from '../ui/Stack'
 import { Text } from '../ui/Text'
+import { useIsNarrow } from '../ui/useIsNarrow'
 import type { Gpa } from './calculateGpa'
 
 /** Two decimals, or more where the sum has them, so that the division on screen is exact. */
@@ -39,9 +40,10 @@ export function GpaEquationCard({ gpa, kind }: { gpa: Gpa; kind: GpaKind }) {
 }
 
 function Operand({ value, label }: { value: string; label: string }) {
+  const variant = useIsNarrow() ? 'subheading' : 'heading'
   return (
     <Column align="center">
-      <Text variant="heading" color="onGradient" isCompact>
+      <Text variant={variant} color="onGradient" isCompact>
         {value}
       </Text>
       <Text variant="caption" color="onGradientMuted" isCompact>

@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
   header: {
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: -10,
+    paddingVertical: 10,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -28,7 +28,7 @@ it('locks a past term from the grid', async () => {
 
   await pressButton('Lock Fall')
 
-  expect(screen.getByText('That’s a wrap on Fall 9')).toBeOnTheScreen()
+  expect(screen.getByText('Fall 9 is locked and on your transcript.')).toBeOnTheScreen()
 })
 
 it('makes the grades editable again after a confirmed unlock', async () => {

@@ -79,8 +79,8 @@ export function WrapUpScreen({ navigation, route }: ScreenProps<'WrapUp'>) {
       {isLocked ? (
         <>
           <StepTitle
-            title={`That’s a wrap on ${getTermLabel(term)}`}
-            subtitle="It’s locked and on your transcript."
+            title="That’s a wrap!"
+            subtitle={`${getTermLabel(term)} is locked and on your transcript.`}
           />
           <View style={styles.result}>
             <GpaSummaryCard

@@ -6,14 +6,18 @@ import type { RuleSet } from '../model/ruleSet'
 import type { Term } from '../model/term'
 import { getTermLabel } from './termLabels'
 
+/** Keeps the refusal, which does not scroll, from filling the screen. */
+const MAX_NAMED_COURSES = 8
+
 /** The courses that prevent a lock. Pass/fail and excluded courses need no final grade. */
 export function listUngradedCourses(term: Term, ruleSet: RuleSet): Course[] {
   return term.courses.filter((course) => isCountedInGpa(course) && !getFinalGrade(course, ruleSet))
 }
 
 export function describeUngradedCourses(courses: Course[]): string {
-  const names = formatList(courses.map((course) => course.name))
-  return `${names} still ${courses.length === 1 ? 'needs' : 'need'} a final grade.`
+  const names = courses.slice(0, MAX_NAMED_COURSES).map((course) => course.name)
+  if (courses.length > names.length) names.push(`${courses.length - names.length} more`)
+  return `${formatList(names)} still ${courses.length === 1 ? 'needs' : 'need'} a final grade.`
 }
 
 export function markTermLocked(term: Term, ruleSet: RuleSet, now: Date): Term {

@@ -5,6 +5,7 @@ import { useTheme } from '../theme/ThemeProvider'
 import { Icon, type IconGlyph } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
+import { useIsNarrow } from './useIsNarrow'
 import { useSingleFlight } from './useSingleFlight'
 
 interface Props {
@@ -31,6 +32,7 @@ export function Button({
 }: Props) {
   const { colors } = useTheme()
   const { foreground, background } = TONES[tone]
+  const isNarrow = useIsNarrow()
   const handlePress = useSingleFlight(onPress)
   return (
     <Touchable
@@ -41,7 +43,7 @@ export function Button({
       style={[styles.button, fill && styles.fill, { backgroundColor: colors[background] }]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {icon && !isLoading && <Icon name={icon} color={foreground} />}
+      {icon && !isLoading && !(fill && isNarrow) && <Icon name={icon} color={foreground} />}
       <Text variant="title" color={foreground} align="center" isCompact={fill} style={styles.label}>
         {label}
       </Text>
@@ -59,6 +61,6 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     borderRadius: RADII.button,
   },
-  fill: { flex: 1 },
+  fill: { flex: 1, alignSelf: 'stretch' },
   label: { flexShrink: 1 },
 })

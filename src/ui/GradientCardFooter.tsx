@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native'
-import { MIN_TOUCH_SIZE, SPACING } from '../theme/layout'
+import { StyleSheet, View } from 'react-native'
+import { SPACING } from '../theme/layout'
 import type { LabeledAction } from './labeledAction'
 import { Row } from './Stack'
 import { Text } from './Text'
@@ -12,17 +12,23 @@ interface Props {
 
 export function GradientCardFooter({ note, link }: Props) {
   return (
-    <Row wrap justify="space-between" style={link && styles.withLink}>
-      <Text variant="footnote" color="onGradientMuted" style={styles.note}>
+    <Row wrap gap="sm" justify="space-between" style={styles.footer}>
+      <Text variant="footnote" color="onGradientMuted" isCompact style={styles.note}>
         {note}
       </Text>
-      {link && <TextButton {...link} color="onGradient" hasChevron />}
+      {link && (
+        <View style={styles.link}>
+          <TextButton {...link} color="onGradient" hasChevron />
+        </View>
+      )}
     </Row>
   )
 }
 
 const styles = StyleSheet.create({
-  // The touch target of the link extends into the padding of the card.
-  withLink: { minHeight: MIN_TOUCH_SIZE, marginVertical: -SPACING.md, columnGap: SPACING.sm },
+  // The touch target of the link extends into the padding of the card. The footer extends with it,
+  // because a touch outside the bounds of a parent is not delivered.
+  footer: { marginVertical: -SPACING.md, paddingVertical: SPACING.md, rowGap: SPACING.xs },
+  link: { maxWidth: '100%', marginVertical: -SPACING.md },
   note: { flexShrink: 1 },
 })

@@ -72,6 +72,11 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { padding: SPACING.md, borderRadius: RADII.input },
-  action: { minHeight: MIN_TOUCH_SIZE, marginVertical: -10, justifyContent: 'center' },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -10,
+    paddingVertical: SPACING.md,
+    justifyContent: 'center',
+  },
   actionLabel: { textDecorationLine: 'underline' },
 })

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native'
 import { SPACING } from '../theme/layout'
 import { Column, Row } from './Stack'
 import { Text } from './Text'
+import { useIsNarrow } from './useIsNarrow'
 
 interface Props {
   title: string
@@ -11,13 +12,14 @@ interface Props {
 
 /** The title of a tab. `children` are its icon buttons. */
 export function TabTitle({ title, subtitle, children }: Props & { children?: ReactNode }) {
+  const isNarrow = useIsNarrow()
   return (
     <Row gap="sm">
       <Column fill>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant={isNarrow ? 'subheading' : 'heading'} isCompact>
           {title}
         </Text>
-        <Text variant="footnote" color="textMuted" isCompact>
+        <Text variant={isNarrow ? 'caption' : 'footnote'} color="textMuted" isCompact>
           {subtitle}
         </Text>
       </Column>

@@ -4,6 +4,7 @@ import { useTheme } from '../theme/ThemeProvider'
 import { Icon, type IconGlyph } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
+import { useIsNarrow } from './useIsNarrow'
 
 const TRACK_PADDING = 3
 const MAX_COLUMN_COUNT = 6
@@ -24,6 +25,7 @@ interface Props<Value> {
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: Props<Value>) {
   const { colors } = useTheme()
+  const textVariant = useIsNarrow() ? 'caption' : 'footnoteMedium'
   const rowCount = Math.ceil(options.length / MAX_COLUMN_COUNT)
   // Rounded down, so that layout rounding never wraps the last segment of a row.
   const flexBasis = `${Math.floor(99 / Math.ceil(options.length / rowCount))}%` as const
@@ -49,7 +51,13 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
           >
             <View style={[styles.thumb, isSelected && { backgroundColor: colors.accent }]}>
               {option.icon && <Icon name={option.icon} size={12} color={foreground} />}
-              <Text variant="footnoteMedium" color={foreground} numberOfLines={1} isCompact>
+              <Text
+                variant={textVariant}
+                color={foreground}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                isCompact
+              >
                 {option.label}
               </Text>
             </View>

@@ -14,12 +14,14 @@ export function Column({ gap, align, justify, fill, style, ...viewProps }: Props
   return <View style={[layout, fill && styles.fill, style]} {...viewProps} />
 }
 
-export function Row({ align = 'center', wrap, style, ...props }: Props & { wrap?: boolean }) {
-  return <Column align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />
+/** `gap` is horizontal only. */
+export function Row({ align = 'center', gap, wrap, style, ...props }: Props & { wrap?: boolean }) {
+  const rowStyle = [styles.row, gap && { columnGap: SPACING[gap] }, wrap && styles.wrap, style]
+  return <Column align={align} style={rowStyle} {...props} />
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  wrap: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+  wrap: { flexWrap: 'wrap', alignContent: 'center' },
 })
