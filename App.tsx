@@ -1,6 +1,5 @@
 // uuid needs crypto.getRandomValues, which Hermes does not have.
 import 'react-native-get-random-values'
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import * as SplashScreen from 'expo-splash-screen'
 import { useLayoutEffect } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -18,6 +17,7 @@ import { SystemChrome } from './src/theme/SystemChrome'
 import { ThemeProvider } from './src/theme/ThemeProvider'
 import { useAppFonts } from './src/theme/useAppFonts'
 import { ErrorBoundary } from './src/ui/ErrorBoundary'
+import { SheetProvider } from './src/ui/sheet/SheetProvider'
 
 // SystemChrome hides the splash screen once the fonts and the theme are ready.
 void SplashScreen.preventAutoHideAsync()
@@ -59,10 +59,9 @@ function LaunchedApp({ store }: { store: AppStore }) {
         <ErrorBoundary
           renderFallback={(retry) => <LaunchErrorScreen reason="unexpected" onRetry={retry} />}
         >
-          <BottomSheetModalProvider>
+          <SheetProvider overlay={<ToastHost />}>
             <AppNavigator />
-          </BottomSheetModalProvider>
-          <ToastHost />
+          </SheetProvider>
         </ErrorBoundary>
       </ThemeProvider>
     </AppStoreContext>

@@ -2,9 +2,8 @@ import '@shopify/flash-list/jestSetup'
 import { format } from 'node:util'
 import { setUpTests } from 'react-native-reanimated'
 
-// Each mock here is the one that its library ships.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'))
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock').bottomSheetMock)
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

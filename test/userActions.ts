@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 
 export function getButton(name) {
   return screen.getByRole('button', { name })
@@ -23,7 +24,7 @@ export async function pressCheckbox(name) {
 }
 
 export async function openTab(name) {
-  await fireEvent.press(await screen.findByRole('tab', { name }))
+  await fireEvent.press(await screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }))
 }
 
 export async function setSwitch(name, value) {
@@ -36,15 +37,11 @@ export async function typeText(label, text) {
 
 export async function moveSlider(name, stopIndex) {
   const [nativeSlider] = screen
-    .getByRole('slider', { name })
+    .getByRole('adjustable', { name })
     .queryAll((element) => element.type === 'RNCSlider')
   await act(async () =>
     nativeSlider.props.onRNCSliderValueChange({ nativeEvent: { value: stopIndex } }),
   )
-}
-
-export async function advanceTime(durationMs) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs))
 }
 
 /** The header is a native view, so this sends the event of its back button. */

@@ -156,5 +156,5 @@ export function ClassPicker({ year, terms, suggestions, onSubmit }: Props) {
 const styles = StyleSheet.create({
   listCard: { flex: 1, paddingHorizontal: 0, paddingVertical: 0, overflow: 'hidden' },
   listContent: { paddingHorizontal: SPACING.lg },
-  sectionHeader: { minHeight: MIN_TOUCH_SIZE, marginBottom: -SPACING.sm },
+  sectionHeader: { minHeight: MIN_TOUCH_SIZE },
 })

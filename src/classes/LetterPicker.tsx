@@ -1,5 +1,5 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet'
-import { useState, type ReactNode } from 'react'
+import { useRef, useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { joinDetails } from '../format/text'
 import type { RuleSet } from '../model/ruleSet'
@@ -8,14 +8,15 @@ import { getTermName } from '../terms/termLabels'
 import type { TermCourse } from '../terms/termQueries'
 import { SPACING } from '../theme/layout'
 import { useBottomInset } from '../ui/insets'
-import { SHEET_HANDLE_HEIGHT, SheetFrame } from '../ui/sheet/SheetFrame'
+import { SheetFrame } from '../ui/sheet/SheetFrame'
+import { SHEET_HANDLE_HEIGHT } from '../ui/sheet/SheetParts'
 import { Column, Row } from '../ui/Stack'
 import { Text } from '../ui/Text'
 import { TextButton } from '../ui/TextButton'
 import { useAnnouncement } from '../ui/useAnnouncement'
 import type { KeypadKey } from './keypadLayout'
 import { LetterKeypad } from './LetterKeypad'
-import { PercentEntry } from './PercentEntry'
+import { PercentEntry, type PercentEntryHandle } from './PercentEntry'
 
 export interface LetterPickerProps {
   termCourse: TermCourse
@@ -42,8 +43,13 @@ export function LetterPicker({
   const { term, course } = termCourse
   const paddingBottom = useBottomInset()
   const [isPercentMode, setIsPercentMode] = useState(false)
+  const percentEntryRef = useRef<PercentEntryHandle>(null)
   const termText = term.status === 'planned' ? `${getTermName(term)} target` : getTermName(term)
   useAnnouncement(`${course.name}, ${termText}`)
+
+  function handleDone() {
+    if (percentEntryRef.current?.submitTypedText() ?? true) onClose()
+  }
 
   function handlePressKey(key: KeypadKey) {
     if (key === 'percent') setIsPercentMode(true)
@@ -73,11 +79,13 @@ export function LetterPicker({
               label="Done"
               spokenLabel="Close letter picker"
               variant="bodyMedium"
-              onPress={onClose}
+              onPress={handleDone}
             />
           </Row>
           {isPercentMode && term.status !== 'planned' ? (
             <PercentEntry
+              ref={percentEntryRef}
+              courseId={course.id}
               ruleSet={ruleSet}
               onSubmit={onSubmit}
               onCancel={() => setIsPercentMode(false)}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { useImperativeHandle, useRef, useState, type Ref } from 'react'
 import type { TextInputInstance } from 'react-native'
 import { createDecimalField } from '../format/decimalField'
 import { percentSchema } from '../model/course'
@@ -12,25 +12,35 @@ import { TextField } from '../ui/TextField'
 
 const percentField = createDecimalField(percentSchema)
 
+export interface PercentEntryHandle {
+  /** Submits the typed text, if any. Returns false, and shows the error, when it is invalid. */
+  submitTypedText(): boolean
+}
+
 interface Props {
+  courseId: string
   ruleSet: RuleSet
   onSubmit: (percent: number) => void
   onCancel: () => void
+  ref: Ref<PercentEntryHandle>
 }
 
-export function PercentEntry({ ruleSet, onSubmit, onCancel }: Props) {
-  const [text, setText] = useState('')
-  const [isErrorVisible, setIsErrorVisible] = useState(false)
+export function PercentEntry({ courseId, ruleSet, onSubmit, onCancel, ref }: Props) {
+  // The field stays mounted from course to course to keep the keyboard open, but its text does not.
+  const [draft, setDraft] = useState({ courseId, text: '', isSubmitted: false })
+  const { text, isSubmitted } =
+    draft.courseId === courseId ? draft : { text: '', isSubmitted: false }
   const inputRef = useRef<TextInputInstance>(null)
   const result = percentField.safeParse(text)
+  const isBlank = text.trim() === ''
 
-  function submitPercent() {
-    setIsErrorVisible(!result.success)
-    if (!result.success) return
-    setText('')
+  function submitPercent(): boolean {
+    setDraft({ courseId, text: result.success ? '' : text, isSubmitted: !result.success })
     inputRef.current?.focus()
-    onSubmit(result.data)
+    if (result.success) onSubmit(result.data)
+    return result.success
   }
+  useImperativeHandle(ref, () => ({ submitTypedText: () => isBlank || submitPercent() }))
 
   return (
     <>
@@ -40,12 +50,11 @@ export function PercentEntry({ ruleSet, onSubmit, onCancel }: Props) {
         variant="subheading"
         isNumeric
         autoFocus
-        // Keeps the keyboard open for the next class.
         submitBehavior="submit"
         value={text}
-        onChangeText={setText}
-        onSubmitEditing={text.trim() ? submitPercent : onCancel}
-        error={isErrorVisible ? result.error?.issues[0]?.message : undefined}
+        onChangeText={(nextText) => setDraft({ courseId, text: nextText, isSubmitted })}
+        onSubmitEditing={isBlank ? onCancel : submitPercent}
+        error={isSubmitted ? result.error?.issues[0]?.message : undefined}
         trailing={
           result.success && <Tag label={formatLetter(getLetterForPercent(result.data, ruleSet))} />
         }

@@ -1,6 +1,11 @@
 import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler'
 import Svg from 'react-native-svg'
 import { formatGpa } from '../format/numbers'
 import { GPA_KINDS, type GpaKind } from '../model/goal'
@@ -27,15 +32,25 @@ export function GpaChart({ points }: { points: ChartPoint[] }) {
   const summary = points.map(({ term, gpa }) => `${getTermLabel(term)}: ${describeGpaPair(gpa)}`)
 
   const selectPoint = ({ x }: { x: number }) => setSelectedIndex(findNearestPointIndex(layout, x))
+  const togglePoint = ({ x }: { x: number }) => {
+    const index = findNearestPointIndex(layout, x)
+    setSelectedIndex(index === selectedIndex ? null : index)
+  }
   const panGesture = usePanGesture({
     runOnJS: true,
     // A vertical drag fails this gesture and scrolls the screen.
     activeOffsetX: [-PAN_THRESHOLD, PAN_THRESHOLD],
     failOffsetY: [-PAN_THRESHOLD, PAN_THRESHOLD],
-    onBegin: selectPoint,
     onUpdate: selectPoint,
-    onFinalize: () => setSelectedIndex(null),
+    onDeactivate: () => setSelectedIndex(null),
   })
+  // A tapped point stays selected until it is tapped again.
+  const tapGesture = useTapGesture({
+    runOnJS: true,
+    maxDistance: PAN_THRESHOLD,
+    onActivate: togglePoint,
+  })
+  const gesture = useCompetingGestures(panGesture, tapGesture)
   useEffect(() => {
     if (selectedIndex !== null) playSelectionHaptic()
   }, [selectedIndex])
@@ -52,7 +67,7 @@ export function GpaChart({ points }: { points: ChartPoint[] }) {
           ))}
         </Row>
       </Row>
-      <GestureDetector gesture={panGesture}>
+      <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={`GPA by term. ${summary.join('. ')}`}>
           <Svg width={layout.width} height={layout.height}>
             <GpaPlot layout={layout} colors={colors} selectedIndex={selectedIndex} />

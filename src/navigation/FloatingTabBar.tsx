@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import type { TabParams } from '../model/routes'
 import { getFloatingShadow, RADII, SPACING, TAB_BAR_HEIGHT } from '../theme/layout'
 import { useTheme } from '../theme/ThemeProvider'
@@ -27,7 +27,8 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
           return (
             <Touchable
               key={key}
-              role="tab"
+              // iOS has no trait for a tab.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-label={name}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

@@ -15,20 +15,31 @@ import { Notice } from '../ui/Notice'
 import { Screen } from '../ui/Screen'
 import { Row } from '../ui/Stack'
 import { TextField } from '../ui/TextField'
+import { useDebouncedValue } from '../ui/useDebouncedValue'
 import { useExclusiveTask } from '../ui/useExclusiveTask'
+
+/** Each change makes the phone draw the whole page again at export resolution. */
+const NAME_DELAY_MS = 300
 
 export function ReportScreen() {
   const store = useAppStore()
   const record = useRecord()
   const content = useMemo(() => buildReportContent(record), [record])
   const studentName = useAppState((state) => state.preferences.studentName)
+  const previewName = useDebouncedValue(studentName, NAME_DELAY_MS)
   const [date] = useState(() => new Date())
   const pageRef = useRef<ViewInstance>(null)
   const { runningTask, outcome, runTask } = useExclusiveTask<ExportKind, ExportOutcome>()
 
   function startExport(kind: ExportKind) {
     Keyboard.dismiss()
-    runTask(kind, () => exportReport(store, kind, pageRef))
+    runTask(kind, async () => {
+      // The capture must wait until the page shows the name as typed.
+      if (previewName !== studentName) {
+        await new Promise((resolve) => setTimeout(resolve, 2 * NAME_DELAY_MS))
+      }
+      return exportReport(store, kind, pageRef)
+    })
   }
 
   const settingsAction = { label: 'Open Settings', onPress: () => openPhoneSettings(store) }
@@ -81,7 +92,7 @@ export function ReportScreen() {
       />
       <ReportPreview
         content={content}
-        studentName={normalizeName(studentName)}
+        studentName={normalizeName(previewName)}
         date={date}
         pageRef={pageRef}
       />

@@ -16,13 +16,13 @@ it('opens the AP upgrades as a draft that meets the goal', () => {
 })
 
 it('shows a dual class at the top stop under its own name', () => {
-  expect(screen.getByRole('slider', { name: 'Statistics level' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Statistics level' })).toHaveAccessibilityValue({
     text: 'Dual',
   })
 })
 
 it('moves a slider through a screen-reader action', async () => {
-  const slider = screen.getByRole('slider', { name: 'Physics level' })
+  const slider = screen.getByRole('adjustable', { name: 'Physics level' })
 
   await fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } })
 

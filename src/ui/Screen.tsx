@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { HeaderHeightContext } from '@react-navigation/elements'
-import { use, type ReactNode, type Ref } from 'react'
+import { use, useRef, type ReactNode, type RefObject } from 'react'
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SPACING } from '../theme/layout'
 import { useTheme } from '../theme/ThemeProvider'
 import { useBottomInset, useTabBarInset } from './insets'
+import { showFocusedInput } from './scrollIntoView'
 
 interface FrameProps {
   /** Stays above the scrolling content. */
@@ -51,7 +52,7 @@ export function ScreenFrame({ header, footer, children }: FrameProps) {
 interface Props extends FrameProps {
   /** The height of a sheet that floats over the end of the content. */
   overlayHeight?: number
-  scrollRef?: Ref<ScrollViewInstance>
+  scrollRef?: RefObject<ScrollViewInstance | null>
 }
 
 /** The bottom padding with which scrolling content clears the tab bar or the home indicator. */
@@ -74,11 +75,17 @@ export function getContentScrollProps(
 
 /** A scrolling column of cards. */
 export function Screen({ header, footer, overlayHeight = 0, scrollRef, children }: Props) {
+  const ownRef = useRef<ScrollViewInstance>(null)
+  const viewRef = scrollRef ?? ownRef
   const defaultPadding = useContentBottomPadding()
   const paddingBottom = footer || overlayHeight > 0 ? overlayHeight + SPACING.lg : defaultPadding
   return (
     <ScreenFrame header={header} footer={footer}>
-      <ScrollView ref={scrollRef} {...getContentScrollProps(paddingBottom)}>
+      <ScrollView
+        ref={viewRef}
+        onLayout={() => showFocusedInput(viewRef.current)}
+        {...getContentScrollProps(paddingBottom)}
+      >
         {children}
       </ScrollView>
     </ScreenFrame>

@@ -40,7 +40,8 @@ export function StepSlider<Stop>({
     <Column
       fill
       accessible
-      role="slider"
+      // iOS gives role="slider" no trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={spokenLabel}
       aria-valuetext={formatStop(value)}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -8,6 +8,7 @@ import { useTheme } from '../theme/ThemeProvider'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
 import { useTabBarInset } from './insets'
+import { useOpenSheets } from './sheet/SheetProvider'
 import { Text } from './Text'
 import { TextButton } from './TextButton'
 import { useAnnouncement } from './useAnnouncement'
@@ -31,10 +32,9 @@ export function Toast({
   const top = useSafeAreaInsets().top + SPACING.sm
   const bottom = useTabBarInset()
   const timeoutMs = isError || onUndo ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS
-  // An error can arrive while a sheet or the keyboard covers the bottom of the screen.
-  const variantStyle = isError
-    ? { top, backgroundColor: colors.danger }
-    : { bottom, backgroundColor: colors.text }
+  // At the bottom it would cover the keys of a sheet, and the keyboard could cover an error.
+  const position = useOpenSheets().length > 0 || isError ? { top } : { bottom }
+  const backgroundColor = isError ? colors.danger : colors.text
 
   useAnnouncement(message)
   useEffect(() => {
@@ -50,7 +50,7 @@ export function Toast({
   return (
     <Animated.View
       entering={FadeIn.duration(DURATION_MS.short)}
-      style={[styles.toast, getFloatingShadow(colors), variantStyle]}
+      style={[styles.toast, getFloatingShadow(colors), position, { backgroundColor }]}
     >
       {isError && <Icon name="alert-circle" color="background" />}
       <Text role="alert" variant="footnoteMedium" color="background" style={styles.message}>

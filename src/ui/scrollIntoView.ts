@@ -1,4 +1,4 @@
-import type { HostInstance, ScrollViewInstance } from 'react-native'
+import { TextInput, type HostInstance, type ScrollViewInstance } from 'react-native'
 
 /** Leaves room for the next row, so that the student sees which class follows. */
 const MARGIN = 60
@@ -7,6 +7,14 @@ function measureEdges(view: HostInstance): Promise<{ top: number; bottom: number
   return new Promise((resolve) => {
     view.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height }))
   })
+}
+
+/** Call it when the keyboard has shrunk `scrollView`. iOS does not scroll by itself then. */
+export function showFocusedInput(scrollView: ScrollViewInstance | null): void {
+  const input = TextInput.State.currentlyFocusedInput()
+  if (input && scrollView?.getInnerViewRef()?.contains(input)) {
+    void scrollIntoView(scrollView, input, 0)
+  }
 }
 
 /** Scrolls by the least distance that shows `target` above an overlay of `overlayHeight`. */

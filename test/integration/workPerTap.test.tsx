@@ -119,7 +119,7 @@ describe('one slider step', () => {
   it('renders only the card of that class', () => {
     expect(
       screen
-        .getAllByRole('slider')
+        .getAllByRole('adjustable')
         .filter(work.hasRendered)
         .map(({ props }) => props['aria-label']),
     ).toEqual(['Physics level', 'Physics target'])

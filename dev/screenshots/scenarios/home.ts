@@ -1,12 +1,9 @@
 import { buildFirstTermRecord, buildRecord } from '../../records/buildRecord'
 import { generateRecord } from '../../records/generateRecord'
 import { buildSampleRecord } from '../../records/sampleStudent'
-import { findControl, type Scenario, type Step } from '../scenario'
+import { tapControl, type Scenario } from '../scenario'
 
-const touchChart: Step = async (page) => {
-  await findControl(page, /^GPA by term/, 'img').hover()
-  await page.mouse.down()
-}
+const touchChart = tapControl(/^GPA by term/, 'img')
 
 export const HOME_SCENARIOS: Scenario[] = [
   { name: 'home-main', record: buildSampleRecord() },

@@ -1,10 +1,12 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet'
-import { createContext, use, useEffect, useState, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet'
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react'
+import { StyleSheet, View, type ScrollViewInstance } from 'react-native'
 import { SPACING } from '../../theme/layout'
 import { useTheme } from '../../theme/ThemeProvider'
 import { useBottomInset } from '../insets'
+import { showFocusedInput } from '../scrollIntoView'
 import { Column } from '../Stack'
+import { useAnnouncement } from '../useAnnouncement'
 import { SheetFrame } from './SheetFrame'
 import { DiscardPrompt, SheetHeader } from './SheetHeader'
 
@@ -29,6 +31,9 @@ export function Sheet({ title, onClose, isFullHeight, children }: Props) {
   const paddingBottom = useBottomInset()
   const [isDirty, setIsDirty] = useState(false)
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
+  // The library forwards the whole ScrollView instance, but types only a part of it.
+  const scrollRef = useRef<BottomSheetScrollViewMethods & ScrollViewInstance>(null)
+  useAnnouncement(title)
   const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose())
 
   const header = (
@@ -59,7 +64,12 @@ export function Sheet({ title, onClose, isFullHeight, children }: Props) {
           {body}
         </Column>
       ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+        <BottomSheetScrollView
+          ref={scrollRef}
+          onLayout={() => showFocusedInput(scrollRef.current)}
+          keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={[0]}
+        >
           {header}
           {body}
         </BottomSheetScrollView>

@@ -9,16 +9,15 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { getFloatingShadow, RADII, SPACING } from '../../theme/layout'
+import { SPACING } from '../../theme/layout'
 import { DURATION_MS } from '../../theme/motion'
-import { useTheme } from '../../theme/ThemeProvider'
 import { useBackButton } from '../useBackButton'
 import { useStableCallback } from '../useStableCallback'
-import { SheetBackdrop } from './SheetBackdrop'
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetParts'
+import { useSheetRegistration } from './SheetProvider'
 
-export const SHEET_HANDLE_HEIGHT = 16
 const FULL_HEIGHT_SNAP_POINTS = ['100%']
 const ANIMATION_CONFIG = { duration: DURATION_MS.medium }
 
@@ -49,9 +48,9 @@ export function SheetFrame({
   isSwipeEnabled = true,
   children,
 }: Props) {
-  const { colors } = useTheme()
   const topInset = useSafeAreaInsets().top
   const navigation = use(NavigationContext)
+  const sheetId = useSheetRegistration(isModal)
   const modalRef = useRef<BottomSheetModal>(null)
   // Set on unmount. The portal keeps the sheet on screen until its exit animation ends.
   const closingModalRef = useRef<BottomSheetModal>(null)
@@ -80,17 +79,10 @@ export function SheetFrame({
     [requestClose],
   )
   const renderContainer = useCallback(
-    (containerProps: PropsWithChildren) => (
-      <View
-        aria-modal={isModal}
-        onAccessibilityEscape={requestClose}
-        // Captures touches during the exit animation, so that a double tap submits once.
-        onStartShouldSetResponderCapture={() => closingModalRef.current !== null}
-        style={[StyleSheet.absoluteFill, styles.container]}
-        {...containerProps}
-      />
+    (props: PropsWithChildren) => (
+      <SheetContainer sheetId={sheetId} onEscape={requestClose} {...props} />
     ),
-    [isModal, requestClose],
+    [sheetId, requestClose],
   )
 
   return (
@@ -107,13 +99,8 @@ export function SheetFrame({
       keyboardBlurBehavior="restore"
       containerComponent={renderContainer}
       backdropComponent={isModal ? renderBackdrop : undefined}
-      backgroundStyle={[
-        styles.background,
-        getFloatingShadow(colors),
-        { backgroundColor: colors.surface },
-      ]}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={[styles.handleIndicator, { backgroundColor: colors.border }]}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       // The library misses an unmount that precedes the entry animation and opens the sheet anyway.
       onChange={(index) => index === 0 && closingModalRef.current?.dismiss()}
       onDismiss={handleDismiss}
@@ -122,14 +109,3 @@ export function SheetFrame({
     </BottomSheetModal>
   )
 }
-
-const styles = StyleSheet.create({
-  container: { pointerEvents: 'box-none' },
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-  },
-  handle: { height: SHEET_HANDLE_HEIGHT, paddingTop: SPACING.sm, paddingBottom: 0 },
-  handleIndicator: { width: 38, height: 5 },
-})
