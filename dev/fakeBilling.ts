@@ -18,7 +18,7 @@ export interface FakeBillingSettings {
   paymentDurationMs: number
 }
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   getSettings(): FakeBillingSettings
   updateSettings(changes: Partial<FakeBillingSettings>): void
   /** A change from outside the app: an approval, or with null a refund or lapse. */

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { pressButton, typeText } from './userActions'
 
 /** Accepts the defaults (9th grade, semesters, 10-point, whole letters) and ends on the grid. */
@@ -19,9 +19,4 @@ export async function addTypedClass(name) {
 export function expectDisplayedGpas({ weighted, unweighted }) {
   expect(screen.getByLabelText(`Weighted GPA ${weighted}`)).toBeOnTheScreen()
   expect(screen.getByLabelText(`Unweighted GPA ${unweighted}`)).toBeOnTheScreen()
-}
-
-export async function typeGoal(text) {
-  await typeText('Goal GPA', text)
-  await fireEvent(screen.getByLabelText('Goal GPA'), 'blur')
 }

@@ -38,7 +38,15 @@ const ACTIONS = {
   editClass({ store, terms, pickItem }) {
     const yearTerms = listYearTerms(terms, pickItem(SCHOOL_YEARS))
     const values = { ...pickClassDetails(pickItem), termIds: [pickItem(yearTerms).id] }
-    return editClass(store, createClassEdit(pickItem(listClassRows(yearTerms)), yearTerms, values))
+    return editClass(
+      store,
+      createClassEdit(
+        pickItem(listClassRows(yearTerms)),
+        yearTerms,
+        pickClassDetails(pickItem),
+        values,
+      ),
+    )
   },
   deleteClass({ store, terms, pickItem }) {
     const { term, course } = pickItem(listTermCourses(terms))

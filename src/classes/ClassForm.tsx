@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
 import { Controller, useForm } from 'react-hook-form'
 import { formatList } from '../format/text'
-import { LEVELS } from '../model/course'
+import { LEVELS, type ClassDetails } from '../model/course'
 import { toggleItem } from '../model/lists'
 import type { Term } from '../model/term'
 import { LEVEL_LABELS } from '../rules/ruleLabels'
@@ -24,14 +24,15 @@ const LEVEL_OPTIONS = LEVELS.map((level) => ({ value: level, label: LEVEL_LABELS
 
 interface Props {
   row: ClassRow
+  initialDetails: ClassDetails
   /** The terms that the form can tick. */
   terms: Term[]
   onSubmit: (values: ClassFormOutput) => void
   onDelete: () => void
 }
 
-export function ClassForm({ row, terms, onSubmit, onDelete }: Props) {
-  const [defaultValues] = useState(() => createClassFormInput(row))
+export function ClassForm({ row, initialDetails, terms, onSubmit, onDelete }: Props) {
+  const [defaultValues] = useState(() => createClassFormInput(row, initialDetails))
   const [isLevelPicked, setIsLevelPicked] = useState(false)
   const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues,

@@ -1,7 +1,7 @@
 import type { Ref } from 'react'
 import { StyleSheet, View, type ViewInstance } from 'react-native'
 import { joinSpokenParts } from '../format/text'
-import { getDisplayedGrade, isCountedInGpa } from '../gradebook/courseGrade'
+import { getDisplayedGrade, getTargetGrade, isCountedInGpa } from '../gradebook/courseGrade'
 import { formatSpokenGrade, GradeChip, type GradeChipVariant } from '../gradebook/GradeChip'
 import type { Course } from '../model/course'
 import type { RuleSet } from '../model/ruleSet'
@@ -49,12 +49,16 @@ export function GradeCell({
   ref,
 }: GradeCellProps) {
   const { colors } = useTheme()
-  const grade = getDisplayedGrade(course, termStatus, ruleSet)
+  // An ungraded course of the current term still shows its target, which the projection uses.
+  const isTargetVisible = termStatus === 'active' && !isPastTerm && isCountedInGpa(course)
+  const grade =
+    getDisplayedGrade(course, termStatus, ruleSet) ??
+    (isTargetVisible ? getTargetGrade(course, ruleSet) : null)
   const isMissing = isPastTerm && !grade && isCountedInGpa(course)
 
   function getVariant(): GradeChipVariant {
     if (isSelected) return 'selected'
-    if (termStatus === 'planned') return 'target'
+    if (termStatus === 'planned' || grade?.source === 'target') return 'target'
     if (termStatus === 'locked') return 'locked'
     if (isMissing) return 'missing'
     return grade && isCountedInGpa(course) ? 'filled' : 'muted'

@@ -1,8 +1,8 @@
 import { formatCount } from '../format/text'
 import type { GpaBreakdown } from '../gpa/gpaBreakdown'
-import { isCountedInGpa } from '../gradebook/courseGrade'
+import { hasGradeData, isCountedInGpa } from '../gradebook/courseGrade'
 import type { Term } from '../model/term'
-import { hasCourses } from '../terms/termQueries'
+import { listTermCourses } from '../terms/termQueries'
 import { Footnote } from '../ui/Footnote'
 import { Notice } from '../ui/Notice'
 
@@ -17,7 +17,10 @@ export function GridNotes({ terms, breakdown }: Props) {
   const missingCount = pastResults
     .flatMap(({ courseResults }) => courseResults)
     .filter(({ course, grade }) => !grade && isCountedInGpa(course)).length
-  const hasTargets = hasCourses(terms.filter((term) => term.status === 'planned'))
+  const hasTargets = listTermCourses(terms).some(
+    ({ term, course }) =>
+      term.status === 'planned' || (course.targetLetter && !hasGradeData(course)),
+  )
   return (
     <>
       {missingCount > 0 && (

@@ -3,6 +3,7 @@ import { CATALOG, searchCatalog } from './catalog'
 it.each([
   ['chem', ['Chemistry', 'Honors Chemistry', 'AP Chemistry', 'IB Chemistry']],
   ['algebra 2', ['Algebra II', 'Honors Algebra II']],
+  ['AP English Language and Composition', ['AP English Language']],
   ['bio ap', ['AP Biology']],
 ])('for the query %j returns %j', (query, expectedLabels) => {
   expect(searchCatalog(query, null).map(({ label }) => label)).toEqual(expectedLabels)

@@ -1,4 +1,4 @@
-import { matchesAllWords, splitSearchWords } from '../format/searchText'
+import { matchesAllWords, removeStopWords, splitSearchWords } from '../format/searchText'
 import type { ClassDetails, Level } from '../model/course'
 import type { SchoolYear } from '../model/term'
 import { CATALOG_COURSES, SUBJECTS, type CatalogCourse, type Subject } from './catalogCourses'
@@ -81,7 +81,7 @@ export function isUsualForYear({ level, catalogCourse }: CatalogEntry, year: Sch
 
 /** A null `subject` searches all subjects. */
 export function searchCatalog(query: string, subject: Subject | null): CatalogEntry[] {
-  const queryWords = splitClassName(query)
+  const queryWords = removeStopWords(splitClassName(query))
   return CATALOG.filter(
     (entry) =>
       (subject === null || entry.subject === subject) &&

@@ -1,5 +1,10 @@
 import { buildRecord } from '../../dev/records/buildRecord'
-import { classFormSchema, createClassEdit, createClassFormInput } from './classFormValues'
+import {
+  classFormSchema,
+  createClassEdit,
+  createClassFormInput,
+  getInitialDetails,
+} from './classFormValues'
 import { listClassRows } from './classRows'
 import { applyClassEdit } from './classUpdates'
 
@@ -12,8 +17,11 @@ function submitForm(changes, fallStatus = 'active') {
     ],
   })
   const [row] = listClassRows(terms)
-  const values = classFormSchema.parse({ ...createClassFormInput(row), ...changes })
-  return applyClassEdit(terms, createClassEdit(row, terms, values)).flatMap((term) => term.courses)
+  const initialDetails = getInitialDetails(row)
+  const values = classFormSchema.parse({ ...createClassFormInput(row, initialDetails), ...changes })
+  return applyClassEdit(terms, createClassEdit(row, terms, initialDetails, values)).flatMap(
+    (term) => term.courses,
+  )
 }
 
 it('keeps the level of each term when only the name changes', () => {

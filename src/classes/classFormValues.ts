@@ -12,7 +12,7 @@ export const classFormSchema = classDetailsSchema.extend({
   termIds: z.array(z.string()).min(1, 'Pick at least one term, or delete the class.'),
 })
 
-export type ClassFormInput = z.input<typeof classFormSchema>
+type ClassFormInput = z.input<typeof classFormSchema>
 export type ClassFormOutput = z.output<typeof classFormSchema>
 
 function listUnlockedCourses(row: ClassRow): TermCourse[] {
@@ -23,15 +23,15 @@ export function listUnlockedTermIds(row: ClassRow): string[] {
   return listUnlockedCourses(row).map(({ term }) => term.id)
 }
 
-/** The form starts from the last course that it can change. */
-function getInitialDetails(row: ClassRow): ClassDetails {
+/** The form starts from the course with `courseId`, or else from the last one that it can change. */
+export function getInitialDetails(row: ClassRow, courseId?: string): ClassDetails {
+  const courses = listUnlockedCourses(row).map(({ course }) => course)
   const { name, level, credits, passFail, excluded } =
-    listUnlockedCourses(row).at(-1)?.course ?? row.lastCourse
+    courses.find(({ id }) => id === courseId) ?? courses.at(-1) ?? row.lastCourse
   return { name, level, credits, passFail, excluded }
 }
 
-export function createClassFormInput(row: ClassRow): ClassFormInput {
-  const details = getInitialDetails(row)
+export function createClassFormInput(row: ClassRow, details: ClassDetails): ClassFormInput {
   return {
     ...details,
     credits: String(details.credits),
@@ -43,9 +43,9 @@ export function createClassFormInput(row: ClassRow): ClassFormInput {
 export function createClassEdit(
   row: ClassRow,
   terms: Term[],
+  initialDetails: ClassDetails,
   { termIds, ...details }: ClassFormOutput,
 ): ClassEdit {
-  const initialDetails = getInitialDetails(row)
   const changedFields = classDetailsSchema
     .keyof()
     .options.filter((field) => details[field] !== initialDetails[field])

@@ -12,17 +12,20 @@ export interface ClassRow {
 }
 
 /** Returns the classes of `terms`, ordered by first appearance. */
-export function listClassRows(terms: readonly Term[]): ClassRow[] {
-  const rowsByClassId = new Map<string, ClassRow>()
+export function listClassRows(
+  terms: readonly Term[],
+  getRowKey = (course: Course) => course.classId,
+): ClassRow[] {
+  const rowsByKey = new Map<string, ClassRow>()
   for (const term of terms) {
     for (const course of term.courses) {
-      const { classId } = course
-      const termCourses = rowsByClassId.get(classId)?.termCourses ?? []
+      const key = getRowKey(course)
+      const termCourses = rowsByKey.get(key)?.termCourses ?? []
       termCourses.push({ term, course })
-      rowsByClassId.set(classId, { classId, termCourses, lastCourse: course })
+      rowsByKey.set(key, { classId: course.classId, termCourses, lastCourse: course })
     }
   }
-  return [...rowsByClassId.values()]
+  return [...rowsByKey.values()]
 }
 
 export function findRowCourse(row: ClassRow, termId: string): Course | undefined {

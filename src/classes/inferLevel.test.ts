@@ -14,6 +14,10 @@ it.each([
   ['DE Psychology', 'dual'],
   ['Applied Math', 'regular'],
   ['Health', 'regular'],
+  ['APBio', 'ap'],
+  ['English (H) 10', 'honors'],
+  ['Chemistry HN', 'honors'],
+  ['Individual & Dual Sports', 'regular'],
   ['Algebra IB', 'regular'],
   ['Historia de España', 'regular'],
 ])('infers from %j the level %s', (name, expectedLevel) => {

@@ -5,11 +5,12 @@ import type { Level } from '../model/course'
 const LEVEL_PATTERNS: [Level, RegExp][] = [
   // Schools weight Pre-AP and Pre-IB as Honors.
   ['honors', /\bpre ?(ap|ib)\b/],
-  ['ap', /\b(ap|apush|apes|aphg|apcsa|apcsp|advanced placement)\b/],
+  ['ap', /\b(ap|advanced placement)\b/],
+  ['ap', /\bap(ush|wh|hg|es|csa|csp|bio|calc|chem|euro|gov|lang|lit|psych|stats?)\b/],
   // "Algebra IB" is the second half of Algebra I, so a trailing IB does not count there.
   ['ib', /^ib\b|\b(hl|sl)\b|international baccalaureate|^(?!alg).* ib\b/],
-  ['dual', /\b(dual|concurrent enrollment)\b|^de\b| de$/],
-  ['honors', /\b(honors|honours|honor|hon|hnrs)\b|^h\b| h$|\dh$/],
+  ['dual', /\bdual\b(?! (sports?|immersion|language))|concurrent enrollment|^de\b| de$/],
+  ['honors', /\b(honou?rs?|hons?|hnrs|hn|h)\b|\dh$/],
 ]
 
 /** Suggests the level that a typed class name implies: "AP Bio", "Chem H", "DE English". */

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import { formatCount } from '../format/text'
 import type { College } from '../model/college'
 import { SPACING } from '../theme/layout'
+import { AddRow } from '../ui/AddRow'
 import { Button } from '../ui/Button'
 import { Divider } from '../ui/Card'
 import { EmptyState } from '../ui/EmptyState'
@@ -70,6 +71,11 @@ export function CollegeSearchResults({
           <Text variant="footnoteMedium" color="textMuted">
             {formatCount(results.length, 'college')}
           </Text>
+        ) : null
+      }
+      ListFooterComponent={
+        results.length > 0 ? (
+          <AddRow label="Not here? Add it yourself" onPress={() => onAddCustom(query.trim())} />
         ) : null
       }
       ListEmptyComponent={

@@ -10,6 +10,9 @@ it.each([
   ['Hawaiʻi Mānoa', 'University of Hawaii at Manoa'],
   ['texas am', 'Texas A&M University'],
   ['saint johns university', "St. John's University"],
+  ['University of California at Berkeley', 'University of California, Berkeley'],
+  ['Harvard College', 'Harvard University'],
+  ['university of oregon', 'University of Oregon'],
   ['ann arbor', 'University of Michigan'],
 ])('for the query %j ranks %s first', (query, expectedName) => {
   expect(searchColleges(query, BUILT_IN_COLLEGES)[0].name).toBe(expectedName)

@@ -1,11 +1,11 @@
-import { splitSearchWords } from '../format/searchText'
+import { removeStopWords, splitSearchWords } from '../format/searchText'
 import type { College } from '../model/college'
 import { getStateName } from './usStates'
 
 /** In `nameText` and `fullText` a space precedes each word, so `includes` matches word prefixes. */
 interface SearchEntry {
   college: College
-  /** The name and each alias, without spaces. */
+  /** The name and each alias, without spaces and stop words. */
   nameKeys: string[]
   stateCode: string
   nameText: string
@@ -38,7 +38,7 @@ function createEntry(college: College): SearchEntry {
   const location = [college.builtIn ? college.city : '', college.state, getStateName(college.state)]
   return {
     college,
-    nameKeys: nameWordLists.map((words) => words.join('')),
+    nameKeys: nameWordLists.map((words) => removeStopWords(words).join('')),
     stateCode: college.state.toLowerCase(),
     nameText,
     fullText: nameText + prefixWords(splitSearchWords(location.join(' '))),
@@ -53,10 +53,7 @@ function getEntry(college: College): SearchEntry {
   return entry
 }
 
-/** Matches words in any order against name, aliases, city and state. A blank query returns all. */
-export function searchColleges(query: string, colleges: College[]): College[] {
-  const words = splitSearchWords(query.replace(/^\s*the\s+/i, ''))
-  if (words.length === 0) return colleges
+function findMatches(words: string[], colleges: College[]): College[] {
   const queryKey = words.join('')
   const startsWithQuery = (nameKey: string) => nameKey.startsWith(queryKey)
   const prefixes = words.map((word) => prefixWords([word]))
@@ -74,4 +71,15 @@ export function searchColleges(query: string, colleges: College[]): College[] {
     else locationMatches.push(college)
   }
   return [...exactMatches, ...leadingMatches, ...nameMatches, ...locationMatches]
+}
+
+/** Matches words in any order against name, aliases, city and state. A blank query returns all. */
+export function searchColleges(query: string, colleges: College[]): College[] {
+  const words = removeStopWords(splitSearchWords(query))
+  if (words.length === 0) return colleges
+  const matches = findMatches(words, colleges)
+  // "Harvard College" should still find Harvard University.
+  const specificWords = words.filter((word) => word !== 'college' && word !== 'university')
+  const canRetry = specificWords.length > 0 && specificWords.length < words.length
+  return matches.length === 0 && canRetry ? findMatches(specificWords, colleges) : matches
 }

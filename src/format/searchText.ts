@@ -11,6 +11,15 @@ export function splitSearchWords(text: string): string[] {
   )
 }
 
+const STOP_WORDS = new Set(['and', 'at', 'in', 'of', 'the'])
+
+/** Keeps a last word, which may be the start of a longer one ("the" of "theater"). */
+export function removeStopWords(queryWords: string[]): string[] {
+  return queryWords.filter(
+    (word, index) => !STOP_WORDS.has(word) || index === queryWords.length - 1,
+  )
+}
+
 /** True when each query word is the prefix of some word, in any order. */
 export function matchesAllWords(queryWords: string[], words: string[]): boolean {
   return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)))

@@ -4,7 +4,7 @@ import type { RuleSet } from '../model/ruleSet'
 import { calculateCourseValue } from '../rules/points'
 import type { CourseResult } from './gpaBreakdown'
 
-export type BreakdownColumn = 'Points' | 'Bonus' | 'Value' | 'Credits'
+type BreakdownColumn = 'Points' | 'Bonus' | 'Value' | 'Credits'
 
 export const BREAKDOWN_COLUMNS: Record<GpaKind, BreakdownColumn[]> = {
   weighted: ['Points', 'Bonus', 'Value', 'Credits'],

@@ -9,6 +9,7 @@ function createBonuses(honorsBonus: number, apBonus: number, dualBonus = apBonus
 }
 
 const CAPS = [null, 4.5, 5]
+const MIN_BONUS_LETTERS = ['D-', 'C-'] as const
 const BONUS_PRESETS = [
   createBonuses(0, 0),
   createBonuses(0.5, 1),
@@ -20,7 +21,8 @@ const BONUS_PRESETS = [
   createBonuses(0.5, 1, 0.5),
 ]
 // prettier-ignore
-const UNCOMMON_POINT_TABLES = [
+const POINT_TABLES = [
+  DEFAULT_LETTER_POINTS,
   { ...DEFAULT_LETTER_POINTS, 'A-': 3.67, 'B+': 3.33, 'B-': 2.67, 'C+': 2.33, 'C-': 1.67, 'D+': 1.33, 'D-': 0.67 },
   { ...DEFAULT_LETTER_POINTS, 'A+': 4.3 },
 ]
@@ -36,8 +38,13 @@ export function listWeightingVariants(ruleSet: RuleSet, kind: GpaKind): RuleSet[
 
 /** Varies the point table, and whether a D earns the bonus. Includes `ruleSet` itself. */
 export function listUncommonVariants(ruleSet: RuleSet, kind: GpaKind): RuleSet[] {
-  const pointTables = ruleSet.plusMinus ? UNCOMMON_POINT_TABLES : []
-  const variants = [ruleSet, ...pointTables.map((letterPoints) => ({ ...ruleSet, letterPoints }))]
-  if (kind === 'unweighted') return variants
-  return variants.flatMap((variant) => [variant, { ...variant, minBonusLetter: 'C-' as const }])
+  const pointTables = ruleSet.plusMinus ? POINT_TABLES : [DEFAULT_LETTER_POINTS]
+  const bonusLetters = kind === 'weighted' ? MIN_BONUS_LETTERS : []
+  return [...new Set([ruleSet.letterPoints, ...pointTables])].flatMap((letterPoints) =>
+    [...new Set([ruleSet.minBonusLetter, ...bonusLetters])].map((minBonusLetter) => ({
+      ...ruleSet,
+      letterPoints,
+      minBonusLetter,
+    })),
+  )
 }

@@ -4,7 +4,7 @@ import { buildSampleRecord } from '../../dev/records/sampleStudent'
 import { PROPERTY_OPTIONS } from '../../test/propertyOptions'
 import { recordArbitrary } from '../../test/recordArbitrary'
 import { roundHalfUp } from '../format/rounding'
-import { applyRulePreset, RULE_PRESETS } from '../rules/ruleSets'
+import { applyRulePreset, DEFAULT_LETTER_POINTS, RULE_PRESETS } from '../rules/ruleSets'
 import { listUncommonVariants, listWeightingVariants } from './candidateRuleSets'
 import { buildGpaBreakdown } from './gpaBreakdown'
 import { findMatchingRuleSets } from './matchRuleSets'
@@ -67,6 +67,27 @@ it('tries A+ at 4.3 when no common rule set matches', () => {
   expect(matchGpa(buildLetterRecord(['A+']), 4.3).candidates[0].ruleSet.letterPoints['A+']).toBe(
     4.3,
   )
+})
+
+it('returns to the default points from a custom table', () => {
+  const letterPoints = { ...DEFAULT_LETTER_POINTS, 'A+': 4.3 }
+
+  const { candidates } = matchGpa(
+    buildLetterRecord(['A+', 'B+'], { plusMinus: true, letterPoints }),
+    3.65,
+  )
+
+  expect(candidates[0].ruleSet.letterPoints).toEqual(DEFAULT_LETTER_POINTS)
+})
+
+it('offers no plus/minus rule set whose points would be out of order', () => {
+  const { candidates } = matchGpa(
+    buildLetterRecord(['A'], { letterPoints: { ...DEFAULT_LETTER_POINTS, A: 5 } }),
+    5,
+    'unweighted',
+  )
+
+  expect(candidates.map(({ ruleSet }) => ruleSet.plusMinus)).toEqual([false, false])
 })
 
 it('returns the closest rule set and its difference when none matches', () => {

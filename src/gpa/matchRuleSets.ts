@@ -2,7 +2,7 @@ import { removeFloatNoise, roundDown, roundHalfUp } from '../format/rounding'
 import { isCountedInGpa } from '../gradebook/courseGrade'
 import type { GpaKind } from '../model/goal'
 import { dedupeBy } from '../model/lists'
-import type { RuleSet } from '../model/ruleSet'
+import { ruleSetSchema, type RuleSet } from '../model/ruleSet'
 import type { StudentRecord } from '../model/studentRecord'
 import type { Term } from '../model/term'
 import { applyRulePreset, countChangedSettings, RULE_PRESETS } from '../rules/ruleSets'
@@ -13,7 +13,7 @@ import { calculateTermResult } from './gpaBreakdown'
 
 export const MATCH_TOLERANCE = 0.01
 
-export interface PortalGpa {
+interface PortalGpa {
   gpa: number
   /** The number of decimals that the student typed. */
   decimalCount: number
@@ -71,6 +71,8 @@ function evaluateCandidates(
 
   for (const preset of RULE_PRESETS) {
     const presetRuleSet = applyRulePreset(record.ruleSet, preset)
+    // Custom points for whole letters can be out of order with the plus and minus letters.
+    if (!ruleSetSchema.safeParse(presetRuleSet).success) continue
     const closedCourses = mergeGradedCourses(closedTerms, presetRuleSet)
     const openCourses = mergeGradedCourses(openTerms, presetRuleSet)
     for (const ruleSet of listVariants(presetRuleSet)) {

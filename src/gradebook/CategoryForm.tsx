@@ -21,7 +21,7 @@ import type { CategoryDetails } from './categoryUpdates'
 import { getWeightTotalError } from './categoryWeights'
 import { countScores } from './courseGrade'
 
-const FINAL_NAME_PATTERN = /^\s*final( exam)?\s*$/i
+const FINAL_NAME_PATTERN = /^\s*finals?( exams?| test)?\s*$/i
 
 interface Props {
   categories: Category[]
@@ -35,6 +35,7 @@ export function CategoryForm({ categories, onSubmit }: Props) {
     resolver: zodResolver(categoryFormSchema),
   })
   const { fields, append, remove } = useFieldArray({ control, name: 'categories' })
+  const [isFinalSuggested, setIsFinalSuggested] = useState(false)
   const inputs = useWatch({ control, name: 'categories' })
   useDiscardGuard(formState.isDirty)
 
@@ -45,16 +46,19 @@ export function CategoryForm({ categories, onSubmit }: Props) {
     categories: categories.filter(({ id }) => !inputs.some((input) => input.id === id)),
   })
 
-  function setFinalIndex(finalIndex: number | null) {
+  function setFinalIndex(finalIndex: number | null, isSuggestion = false) {
+    setIsFinalSuggested(isSuggestion)
     inputs.forEach((_input, index) =>
       setValue(`categories.${index}.isFinal`, index === finalIndex, { shouldDirty: true }),
     )
   }
 
+  /** "Final" ticks the category, and typing on to "Final project" withdraws the tick. */
   function suggestFinal(index: number, name: string) {
-    if (FINAL_NAME_PATTERN.test(name) && !inputs.some(({ isFinal }) => isFinal)) {
-      setFinalIndex(index)
-    }
+    const finalIndex = inputs.findIndex(({ isFinal }) => isFinal)
+    const isFinalName = FINAL_NAME_PATTERN.test(name)
+    if (isFinalName && finalIndex === -1) setFinalIndex(index, true)
+    if (!isFinalName && finalIndex === index && isFinalSuggested) setFinalIndex(null)
   }
 
   return (

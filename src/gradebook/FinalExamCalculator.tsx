@@ -13,6 +13,7 @@ import { Stat } from '../ui/Stat'
 import { Text } from '../ui/Text'
 import { TextField, type TextFieldProps } from '../ui/TextField'
 import {
+  calculateFinalExamPercent,
   describeAlternativeScore,
   findSuggestedRequirement,
   getFinalExamInputs,
@@ -40,6 +41,7 @@ export function FinalExamCalculator({ course, ruleSet }: Props) {
   const typedCurrent = currentPercentField.safeParse(currentText)
   const typedWeight = finalWeightField.safeParse(weightText)
   const stored = getFinalExamInputs(course?.categories ?? [])
+  const finalExamPct = calculateFinalExamPercent(course?.categories ?? [])
   const currentPct = stored.currentPct ?? typedCurrent.data ?? null
   const finalWeightPct = stored.finalWeightPct ?? typedWeight.data ?? null
 
@@ -69,6 +71,13 @@ export function FinalExamCalculator({ course, ruleSet }: Props) {
           )}
         </Row>
       </Card>
+      {finalExamPct !== null && (
+        <Notice
+          tone="warning"
+          title={`You already entered ${formatPercent(finalExamPct)} for this final.`}
+          message="These figures leave that score out, as if you could take it again."
+        />
+      )}
       {currentPct !== null && finalWeightPct !== null ? (
         <Results course={course} ruleSet={ruleSet} inputs={{ currentPct, finalWeightPct }} />
       ) : (
@@ -104,7 +113,8 @@ function Results({ course, ruleSet, inputs }: Props & { inputs: FinalExamInputs 
   const requirements = listLetterRequirements(inputs, ruleSet)
   const requirement =
     requirements.find(({ letter }) => letter === pickedLetter) ??
-    findSuggestedRequirement(inputs, ruleSet)
+    findSuggestedRequirement(requirements, inputs.currentPct, ruleSet) ??
+    requirements.at(-1)
   if (!requirement) return null
 
   const alternative = describeAlternativeScore(course?.categories ?? [], requirement.cutoffPct)

@@ -1,11 +1,13 @@
 import { useState } from 'react'
-import { useController } from 'react-hook-form'
+import { useController, useWatch } from 'react-hook-form'
+import { formatPercent } from '../format/numbers'
 import type { Category } from '../model/category'
 import { Chip } from '../ui/Chip'
 import { FieldError, FieldLabel } from '../ui/FieldText'
 import { FormTextField } from '../ui/FormFields'
+import { Notice } from '../ui/Notice'
 import { Column, Row } from '../ui/Stack'
-import { getLastPossibleText, type ScoreFormApi } from './scoreFormValues'
+import { getLastPossibleText, scoreFormSchema, type ScoreFormApi } from './scoreFormValues'
 
 interface Props {
   form: ScoreFormApi
@@ -24,6 +26,8 @@ export function ScorePointFields({
 }: Props) {
   const [isPossiblePrefilled, setIsPossiblePrefilled] = useState(isNewScore)
   const { field, fieldState } = useController({ control, name: 'categoryId' })
+
+  const score = scoreFormSchema.safeParse(useWatch({ control })).data
 
   function selectCategory(categoryId: string) {
     field.onChange(categoryId)
@@ -54,6 +58,12 @@ export function ScorePointFields({
           />
         </Column>
       </Row>
+      {score && score.earned > score.possible && (
+        <Notice
+          tone="warning"
+          message={`That’s ${formatPercent((score.earned / score.possible) * 100)}, which counts as extra credit.`}
+        />
+      )}
       {categories.length > 1 && (
         <Column>
           <FieldLabel>Category</FieldLabel>

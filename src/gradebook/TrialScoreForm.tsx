@@ -14,11 +14,11 @@ import { Row } from '../ui/Stack'
 import { Stat } from '../ui/Stat'
 import { getLiveGrade } from './courseGrade'
 import { LetterControl } from './LetterControl'
-import { createNewScoreInput, scoreFormSchema } from './scoreFormValues'
+import { createNewScoreInput, scoreFieldsSchema, scoreFormSchema } from './scoreFormValues'
 import { ScorePointFields } from './ScorePointFields'
 import { addTrialScore, describeRequiredPoints } from './trialScore'
 
-const assignmentSchema = scoreFormSchema.pick({ categoryId: true, possible: true })
+const assignmentSchema = scoreFieldsSchema.pick({ categoryId: true, possible: true })
 
 interface Props {
   course: Course

@@ -10,7 +10,7 @@ const categoryFieldsSchema = categorySchema
 
 export const categoryFormSchema = z.object({ categories: z.array(categoryFieldsSchema) })
 
-export type CategoryInput = z.input<typeof categoryFieldsSchema>
+type CategoryInput = z.input<typeof categoryFieldsSchema>
 export type CategoryFormApi = UseFormReturn<
   z.input<typeof categoryFormSchema>,
   unknown,

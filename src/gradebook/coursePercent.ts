@@ -1,8 +1,8 @@
 import type { Score } from '../model/category'
 
-export type ScorePoints = Pick<Score, 'earned' | 'possible' | 'excluded'>
+type ScorePoints = Pick<Score, 'earned' | 'possible' | 'excluded'>
 
-export interface WeightedScores {
+interface WeightedScores {
   weightPct: number
   scores: readonly ScorePoints[]
 }

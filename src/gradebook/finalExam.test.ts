@@ -67,3 +67,15 @@ it.each([
 ])('at %d percent describes the outlook as %j', (currentPct, expectedText) => {
   expect(describeFinalOutlook(createExamCourse(currentPct), createRuleSet())).toBe(expectedText)
 })
+
+it('names the higher required score in the outlook when a category is empty', () => {
+  const course = createCourse({
+    categories: [
+      { weightPct: 40, scores: [{ earned: 100 }] },
+      { weightPct: 50 },
+      { weightPct: 10, isFinal: true },
+    ],
+  })
+
+  expect(describeFinalOutlook(course, createRuleSet())).toBe('50% on the final keeps an A')
+})

@@ -1,10 +1,12 @@
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
 import { createDecimalField } from '../format/decimalField'
+import { formatDecimal } from '../format/numbers'
+import { parseDecimal } from '../format/parseDecimal'
 import { scoreSchema, type Category, type Score } from '../model/category'
 import { normalizeName } from '../model/fields'
 
-export const scoreFormSchema = z.object({
+export const scoreFieldsSchema = z.object({
   categoryId: z.string().min(1, 'Pick a category.'),
   name: z
     .string()
@@ -15,7 +17,17 @@ export const scoreFormSchema = z.object({
   excluded: scoreSchema.shape.excluded,
 })
 
-export type ScoreFormInput = z.input<typeof scoreFormSchema>
+export type ScoreFormInput = z.input<typeof scoreFieldsSchema>
+
+/** "92%" out of 20 is 18.4 points, not 92. */
+function convertPercentToPoints(input: ScoreFormInput): ScoreFormInput {
+  const percent = input.earned.includes('%') ? parseDecimal(input.earned) : null
+  const possible = parseDecimal(input.possible)
+  if (percent === null || possible === null) return input
+  return { ...input, earned: formatDecimal((percent / 100) * possible) }
+}
+
+export const scoreFormSchema = z.transform(convertPercentToPoints).pipe(scoreFieldsSchema)
 export type ScoreFormOutput = z.output<typeof scoreFormSchema>
 export type ScoreFormApi = UseFormReturn<ScoreFormInput, unknown, ScoreFormOutput>
 

@@ -8,11 +8,14 @@ interface Props {
   onStartTerm: (termId: string) => void
 }
 
-export function LockedTermNotice({ terms, onStartTerm }: Props) {
+/** Offers the next term once the current one is locked, or is a summer with nothing to lock. */
+export function NextTermNotice({ terms, onStartTerm }: Props) {
   const currentTerm = getCurrentTerm(terms)
   const nextTerm = findNextTerm(terms)
-  if (currentTerm.status !== 'locked') return null
-  if (!nextTerm) {
+  const isLocked = currentTerm.status === 'locked'
+  const isEmptySummer = currentTerm.kind === 'summer' && currentTerm.courses.length === 0
+
+  if (isLocked && !nextTerm) {
     return (
       <Notice
         tone="accent"
@@ -22,12 +25,12 @@ export function LockedTermNotice({ terms, onStartTerm }: Props) {
       />
     )
   }
-
+  if (!nextTerm || !(isLocked || isEmptySummer)) return null
   return (
     <Notice
       tone="accent"
-      icon="lock-closed"
-      title={`${getTermName(currentTerm)} is locked.`}
+      icon={isLocked ? 'lock-closed' : 'sunny'}
+      title={isLocked ? `${getTermName(currentTerm)} is locked.` : 'No classes this summer?'}
       message="Start the next term when your classes begin."
       action={{ label: `Start ${getTermName(nextTerm)}`, onPress: () => onStartTerm(nextTerm.id) }}
     />

@@ -21,17 +21,26 @@ interface Props {
 
 export function GoalStepper({ targetGpa, initialGpa, maxGoal, onChange }: Props) {
   // Null while the field shows the stored goal.
-  const [typedText, setTypedText] = useState<string | null>(null)
-  const typedGoal = typedText === null ? undefined : createGoalField(maxGoal).safeParse(typedText)
+  const [edit, setEdit] = useState<{ text: string; initialGoal: number | null } | null>(null)
+  const goalField = createGoalField(maxGoal)
+  const error = edit ? goalField.safeParse(edit.text).error?.issues[0]?.message : undefined
+
+  // Saves on each change, because a tap on another control does not blur the field on a phone.
+  function changeText(text: string) {
+    const initialGoal = edit ? edit.initialGoal : targetGpa
+    const result = goalField.safeParse(text)
+    setEdit({ text, initialGoal })
+    onChange(result.success ? result.data : initialGoal)
+  }
 
   function submitGoal(goal: number | null) {
-    setTypedText(null)
+    setEdit(null)
     onChange(goal)
   }
 
   function submitStep(direction: 1 | -1) {
     playSelectionHaptic()
-    submitGoal(stepGoal(typedGoal?.data ?? targetGpa ?? initialGpa, direction, maxGoal))
+    submitGoal(stepGoal(targetGpa ?? initialGpa, direction, maxGoal))
   }
 
   return (
@@ -56,18 +65,18 @@ export function GoalStepper({ targetGpa, initialGpa, maxGoal, onChange }: Props)
             isNumeric
             isFigure
             placeholder={NO_VALUE}
-            isInvalid={typedGoal?.success === false}
-            value={typedText ?? (targetGpa === null ? '' : formatGpa(targetGpa))}
-            onChangeText={setTypedText}
+            isInvalid={error !== undefined}
+            value={edit?.text ?? (targetGpa === null ? '' : formatGpa(targetGpa))}
+            onChangeText={changeText}
             onBlur={() => {
-              if (typedGoal?.success) submitGoal(typedGoal.data)
+              if (!error) setEdit(null)
             }}
           />
         </Column>
         <IconButton icon="add" label="Raise the goal" onPress={() => submitStep(1)} />
       </Row>
       <Column align="center">
-        <FieldError message={typedGoal?.error?.issues[0]?.message} />
+        <FieldError message={error} />
       </Column>
     </Column>
   )

@@ -42,6 +42,10 @@ export const WhatIfCard = memo(function WhatIfCard({
   // The stored target keeps its stop even if the school has since switched that letter off.
   const enabledLetters = [...listLetters(ruleSet), storedLetter]
   const letterStops = LETTERS.filter((stop) => enabledLetters.includes(stop)).reverse()
+  const isUniform = courses.every(
+    (course) =>
+      course.level === lastCourse.level && course.targetLetter === lastCourse.targetLetter,
+  )
   const previousValues = [
     level !== lastCourse.level && LEVEL_LABELS[lastCourse.level],
     letter !== storedLetter && formatLetter(storedLetter),
@@ -57,7 +61,7 @@ export const WhatIfCard = memo(function WhatIfCard({
           <Tag label={previousValues.length > 0 ? `Was ${previousValues.join(', ')}` : 'Changed'} />
         ) : (
           <Text variant="footnote" color="textMuted" isCompact>
-            {YEAR_NAMES[year]} year
+            {isUniform ? `${YEAR_NAMES[year]} year` : 'Varies by term'}
           </Text>
         )}
       </Row>
@@ -65,10 +69,13 @@ export const WhatIfCard = memo(function WhatIfCard({
         <StepSlider
           label="Level"
           spokenLabel={`${lastCourse.name} level`}
-          stops={listLevelStops(lastCourse.level)}
+          // An AP upgrade can replace the top stop of an IB or dual class.
+          stops={listLevelStops(level === 'ap' ? level : lastCourse.level)}
           value={level}
           formatStop={(stop) => LEVEL_LABELS[stop]}
-          onChange={(stop) => onChange(courses, { level: stop })}
+          onChange={(stop) =>
+            onChange(courses, { level: stop === lastCourse.level ? undefined : stop })
+          }
         />
         <StepSlider
           label={targetLetter ? 'Target' : 'Assumed'}
@@ -76,7 +83,9 @@ export const WhatIfCard = memo(function WhatIfCard({
           stops={letterStops}
           value={letter}
           formatStop={formatLetter}
-          onChange={(stop) => onChange(courses, { targetLetter: stop })}
+          onChange={(stop) =>
+            onChange(courses, { targetLetter: stop === storedLetter ? undefined : stop })
+          }
         />
       </Row>
     </Card>

@@ -12,8 +12,10 @@ it.each([
 
 it.each([
   [4, 'about a B in each class'],
-  [4.2, 'about a B in most classes and an A in the rest'],
-  [4.8, 'about an A in each class'],
+  [4.2, 'an A in a few classes and a B in the rest'],
+  [4.5, 'an A in about half your classes and a B in the rest'],
+  [4.7, 'an A in most classes and a B in the rest'],
+  [4.9, 'about an A in each class'],
   [0.1, 'about a D in each class'],
 ])(
   'describes a required weighted average of %d in an AP class',

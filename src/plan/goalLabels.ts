@@ -48,10 +48,16 @@ export function describeRequiredLetters(
   )
   const lowerLetter = letters[lowerIndex] ?? 'F'
   const sufficientLetter = letters[lowerIndex + 1] ?? lowerLetter
-  const midpoint = (getAverage(lowerLetter) + getAverage(sufficientLetter)) / 2
-  return lowerLetter === 'F' || isAtLeast(requiredAverage, midpoint)
-    ? `about ${formatLetterWithArticle(sufficientLetter)} in each class`
-    : `about ${formatLetterWithArticle(lowerLetter)} in most classes and ${formatLetterWithArticle(sufficientLetter)} in the rest`
+  const lowerAverage = getAverage(lowerLetter)
+  // The fraction of the remaining credits that needs sufficientLetter.
+  const fraction = (requiredAverage - lowerAverage) / (getAverage(sufficientLetter) - lowerAverage)
+  const higherText = formatLetterWithArticle(sufficientLetter)
+  const lowerText = formatLetterWithArticle(lowerLetter)
+
+  if (lowerLetter === 'F' || isAtLeast(fraction, 0.85)) return `about ${higherText} in each class`
+  if (isAtLeast(fraction, 0.55)) return `${higherText} in most classes and ${lowerText} in the rest`
+  const portion = isAtLeast(fraction, 0.35) ? 'about half your classes' : 'a few classes'
+  return `${higherText} in ${portion} and ${lowerText} in the rest`
 }
 
 function getNoCreditsNotice(plan: Plan, status: GoalStatus): NoticeProps {

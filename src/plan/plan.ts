@@ -105,6 +105,15 @@ export function calculateProjection(
   return combineGpas([earnedGpa, calculateGpa(gradedCourses, ruleSet)])
 }
 
+/** The plan if each remaining course of the current term ends at the top letter. */
+export function assumeTopCurrentGrades(plan: Plan): Plan {
+  const liveLetter = getTopLetter(plan.ruleSet)
+  const remainingCourses = plan.remainingCourses.map((remaining) =>
+    remaining.term.status === 'planned' ? remaining : { ...remaining, liveLetter },
+  )
+  return { ...plan, remainingCourses }
+}
+
 export function applyDraftToCourse(course: Course, draft: WhatIfDraft): Course {
   const changes = draft.get(course.id)
   return changes ? { ...course, ...changes } : course

@@ -5,7 +5,7 @@ import { SCHOOL_YEARS, type SchoolYear, type Term } from '../model/term'
 import { getTermName, YEAR_NAMES } from '../terms/termLabels'
 import { getCurrentTerm, listTermCourses, listYearTerms } from '../terms/termQueries'
 
-export interface PlanYear {
+interface PlanYear {
   year: SchoolYear
   title: string
   subtitle: string

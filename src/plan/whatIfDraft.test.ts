@@ -16,3 +16,10 @@ it.each([
 ])('gives a class of level %s the top stop %s', (level, expectedStop) => {
   expect(listLevelStops(level).at(-1)).toBe(expectedStop)
 })
+
+it('returns each course to its own target for an undefined targetLetter', () => {
+  const courses = [createCourse({ targetLetter: 'C' }), createCourse({ targetLetter: 'A' })]
+  const draft = updateDraft(EMPTY_DRAFT, courses, { targetLetter: 'B' })
+
+  expect(updateDraft(draft, courses, { targetLetter: undefined }).size).toBe(0)
+})

@@ -16,7 +16,10 @@ export function listLevelStops(storedLevel: Level): Level[] {
   return ['regular', 'honors', storedLevel === 'ib' || storedLevel === 'dual' ? storedLevel : 'ap']
 }
 
-/** Applies `changes` to `courses`. A course that is back at its stored values leaves the draft. */
+/**
+ * Applies `changes` to `courses`. A field set to undefined returns to each course's own stored
+ * value, and a course that is back at its stored values leaves the draft.
+ */
 export function updateDraft(
   draft: WhatIfDraft,
   courses: Course[],
@@ -24,7 +27,10 @@ export function updateDraft(
 ): WhatIfDraft {
   const nextDraft = new Map(draft)
   for (const course of courses) {
-    const { level, targetLetter } = { ...applyDraftToCourse(course, draft), ...changes }
+    const { level = course.level, targetLetter = course.targetLetter } = {
+      ...applyDraftToCourse(course, draft),
+      ...changes,
+    }
     if (level === course.level && targetLetter === course.targetLetter) nextDraft.delete(course.id)
     else nextDraft.set(course.id, { level, targetLetter })
   }

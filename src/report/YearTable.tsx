@@ -55,8 +55,8 @@ export function YearTable({
         strokeWidth={0.5}
       />
 
-      {rows.map(({ classId, name, level, grades }, rowIndex) => (
-        <G key={classId}>
+      {rows.map(({ id, name, level, grades }, rowIndex) => (
+        <G key={id}>
           {rowIndex % 2 === 1 && (
             <Rect
               y={getRowTop(rowIndex)}

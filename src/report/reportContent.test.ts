@@ -57,3 +57,14 @@ it.each([
 
   expect(buildReportContent(record).years[0].omittedCount).toBe(expectedCount)
 })
+
+it('gives the excluded term of a class its own row', () => {
+  const record = buildFirstTermRecord([{ finalLetter: 'C' }], {
+    terms: [{ year: 9, index: 1, courses: [{ excluded: true }] }],
+  })
+
+  expect(buildReportContent(record).years[0].rows.map(({ level }) => level)).toEqual([
+    'Reg',
+    'Excl',
+  ])
+})

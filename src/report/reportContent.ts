@@ -4,7 +4,7 @@ import { formatCount, joinDetails } from '../format/text'
 import { listChartPoints, type ChartPoint } from '../gpa/chartLayout'
 import { buildGpaBreakdown } from '../gpa/gpaBreakdown'
 import { GPA_KIND_LABELS } from '../gpa/gpaLabels'
-import { getDisplayedGrade } from '../gradebook/courseGrade'
+import { getDisplayedGrade, isCountedInGpa } from '../gradebook/courseGrade'
 import type { Course } from '../model/course'
 import { GPA_KINDS } from '../model/goal'
 import type { RuleSet } from '../model/ruleSet'
@@ -30,7 +30,7 @@ export interface ReportYear {
   title: string
   termNames: string[]
   rows: {
-    classId: string
+    id: string
     name: string
     level: string
     grades: { text: string; isLocked: boolean }[]
@@ -65,14 +65,18 @@ function formatLevel({ termCourses, lastCourse }: ClassRow): string {
 
 function buildReportYear({ terms, ruleSet }: StudentRecord, year: SchoolYear): ReportYear {
   const yearTerms = listYearTerms(terms, year)
-  const classRows = listClassRows(yearTerms)
+  // A class gets a second row when only some of its terms count, so that each mark is true.
+  const classRows = listClassRows(
+    yearTerms,
+    (course) => `${course.classId} ${isCountedInGpa(course)}`,
+  )
   const visibleRows =
     classRows.length > MAX_ROWS_PER_YEAR ? classRows.slice(0, MAX_ROWS_PER_YEAR - 1) : classRows
   return {
     title: formatGradeLevel(year),
     termNames: yearTerms.map(getTermShortName),
     rows: visibleRows.map((row) => ({
-      classId: row.classId,
+      id: row.lastCourse.id,
       name: row.lastCourse.name,
       level: formatLevel(row),
       grades: yearTerms.map((term) => ({

@@ -10,7 +10,7 @@ import { Toggle } from '../ui/Toggle'
 import { formatLetter, formatSpokenLetter } from './letterLabels'
 import { listCutoffs, type LetterCutoff } from './letters'
 import { isBonusLetter } from './points'
-import type { RuleForm } from './ruleFormValues'
+import { resetLetterPoints, type RuleForm } from './ruleFormValues'
 import { getDefaultCutoffs } from './ruleSets'
 
 export function AdvancedRuleFields({ form }: { form: RuleForm }) {
@@ -75,17 +75,17 @@ interface LetterFieldsProps {
 }
 
 function LetterFields({
-  form: { control, setValue, resetField },
+  form,
   defaultCutoff: { letter, cutoffPct },
   isEnabled,
 }: LetterFieldsProps) {
+  const { control, setValue } = form
   const { errors } = useFormState({ control })
   const spokenLetter = formatSpokenLetter(letter)
   const fieldProps = { control, isNumeric: true, isLabelHidden: true, isErrorHidden: true }
 
   function setIsEnabled(isOn: boolean) {
-    // A hidden points field must not keep an invalid value.
-    if (!isOn) resetField(`letterPoints.${letter}`)
+    if (!isOn) resetLetterPoints(form, letter)
     setValue(`letterCutoffs.${letter}`, isOn ? String(cutoffPct) : null, { shouldDirty: true })
   }
 

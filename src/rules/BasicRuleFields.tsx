@@ -1,5 +1,7 @@
 import { useWatch } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
+import { PASSING_LETTERS } from '../model/letter'
+import type { RuleSet } from '../model/ruleSet'
 import { SPACING } from '../theme/layout'
 import { Card, ListCard } from '../ui/Card'
 import { FormTextField } from '../ui/FormFields'
@@ -7,9 +9,9 @@ import { SectionHeader } from '../ui/SectionHeader'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import { Column, Row } from '../ui/Stack'
 import { ToggleRow } from '../ui/Toggle'
-import { createCutoffInputs, type RuleForm } from './ruleFormValues'
+import { createCutoffInputs, resetLetterPoints, type RuleForm } from './ruleFormValues'
 import { SCALE_LABELS } from './ruleLabels'
-import { getDefaultCutoffs, type RulePreset } from './ruleSets'
+import { applyRulePreset, type RulePreset } from './ruleSets'
 
 const SCALE_OPTIONS = (['10pt', '7pt'] as const).map((scale) => ({
   value: scale,
@@ -27,7 +29,13 @@ const BONUS_FIELD_ROWS = [
 ] as const
 const INITIAL_CAP_TEXT = '5.0'
 
-export function BasicRuleFields({ form: { control, setValue } }: { form: RuleForm }) {
+interface Props {
+  form: RuleForm
+  storedRuleSet: RuleSet
+}
+
+export function BasicRuleFields({ form, storedRuleSet }: Props) {
+  const { control, setValue } = form
   const [scale, plusMinus, weightedCap] = useWatch({
     control,
     name: ['scale', 'plusMinus', 'weightedCap'],
@@ -36,7 +44,12 @@ export function BasicRuleFields({ form: { control, setValue } }: { form: RuleFor
   function setPreset(preset: RulePreset) {
     setValue('scale', preset.scale)
     setValue('plusMinus', preset.plusMinus)
-    setValue('letterCutoffs', createCutoffInputs(getDefaultCutoffs(preset)), { shouldDirty: true })
+    // A return to the stored preset brings its custom cutoffs back.
+    const { letterCutoffs } = applyRulePreset(storedRuleSet, preset)
+    setValue('letterCutoffs', createCutoffInputs(letterCutoffs), { shouldDirty: true })
+    for (const letter of PASSING_LETTERS) {
+      if (letterCutoffs[letter] === undefined) resetLetterPoints(form, letter)
+    }
   }
 
   return (

@@ -4,7 +4,7 @@ import { LETTERS, type Letter } from '../model/letter'
 import type { RuleSet } from '../model/ruleSet'
 import { listLetters, resolveLetter } from './letters'
 
-export interface CourseValue {
+interface CourseValue {
   /** The unweighted value. */
   points: number
   bonus: number

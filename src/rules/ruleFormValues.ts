@@ -49,6 +49,13 @@ export function createCutoffInputs(letterCutoffs: RuleSet['letterCutoffs']) {
   return mapLetters((letter) => letterCutoffs[letter]?.toString() ?? null)
 }
 
+/** Call it when the field of `letter` gets hidden, since it must not keep an invalid value. */
+export function resetLetterPoints({ setValue, formState }: RuleForm, letter: PassingLetter): void {
+  setValue(`letterPoints.${letter}`, formState.defaultValues?.letterPoints?.[letter] ?? '', {
+    shouldDirty: true,
+  })
+}
+
 export function createRuleFormInput(ruleSet: RuleSet): RuleFormInput {
   return {
     ...ruleSet,

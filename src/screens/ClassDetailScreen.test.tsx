@@ -58,10 +58,10 @@ it('prefills the last possible points of the category', async () => {
   expect(screen.getByLabelText('Out of')).toHaveDisplayValue('50')
 })
 
-it('reads 8,5 out of 10 as 85%', async () => {
+it.each(['8,5', '85%'])('reads the score %j out of 10 as 85 percent', async (text) => {
   await openClass({ categories: [{}] })
   await pressButton('Add score')
-  await typeText('Score', '8,5')
+  await typeText('Score', text)
   await typeText('Out of', '10')
 
   await pressButton('Save')
@@ -123,6 +123,34 @@ it('shows the total while the weights do not add up to 100', async () => {
   await typeText('Category 2 weight', '30')
 
   expect(screen.getByRole('alert')).toHaveTextContent('Weights add up to 80%, not 100%.')
+})
+
+it('unticks the suggested final when its name becomes Final project', async () => {
+  await openClass()
+  await pressButton('Edit weights')
+  await typeText('Category 2 name', 'Final')
+
+  await typeText('Category 2 name', 'Final project')
+
+  expect(screen.getByRole('checkbox', { name: 'Category 2 is the final exam' })).not.toBeChecked()
+})
+
+it('hides the screen from screen readers while a sheet is open', async () => {
+  await openClass()
+
+  await pressButton('Edit weights')
+
+  expect(screen.queryByRole('button', { name: 'Try a score' })).toBeNull()
+})
+
+it('says on Final Exam that the final already has a score', async () => {
+  await openClass({
+    categories: [CATEGORIES[0], { weightPct: 50, isFinal: true, scores: [{ earned: 50 }] }],
+  })
+
+  await pressButton('Final exam')
+
+  expect(screen.getByText(/^You already entered 50% for this final/)).toBeOnTheScreen()
 })
 
 it('switches from an overriding final grade to the scores', async () => {

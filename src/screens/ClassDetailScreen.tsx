@@ -128,6 +128,7 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetai
       {openSheet === 'class' && (
         <ClassFormSheet
           classId={course.classId}
+          courseId={courseId}
           terms={listYearTerms(terms, term.year)}
           onClose={closeSheet}
         />

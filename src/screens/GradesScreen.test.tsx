@@ -27,6 +27,12 @@ async function openGrid(
 }
 
 describe('letter picker', () => {
+  async function typeArtPercent(text) {
+    await pressButton('Art, Fall, no grade')
+    await pressButton('Enter a percent')
+    await typeText('Final grade as a percent', text)
+  }
+
   it('updates both GPAs with each tap', async () => {
     await openGrid()
     await pressButton('Art, Fall, no grade')
@@ -47,13 +53,38 @@ describe('letter picker', () => {
 
   it('takes a percent with a decimal comma', async () => {
     await openGrid()
-    await pressButton('Art, Fall, no grade')
-    await pressButton('Enter a percent')
-    await typeText('Final grade as a percent', '88,5')
+    await typeArtPercent('88,5')
 
     await pressButton('Save')
 
     expect(getButton('Art, Fall, B, 88.5%')).toBeOnTheScreen()
+  })
+
+  it('saves a typed percent on Done', async () => {
+    await openGrid()
+    await typeArtPercent('91')
+
+    await pressButton('Close letter picker')
+
+    expect(getButton('Art, Fall, A, 91%')).toBeOnTheScreen()
+  })
+
+  it('does not carry a typed percent over to another cell', async () => {
+    await openGrid()
+    await typeArtPercent('91')
+
+    await pressButton('Math, Fall, no grade')
+
+    expect(screen.getByLabelText('Final grade as a percent')).toHaveDisplayValue('')
+  })
+
+  it('clears the target of an ungraded course in the current term', async () => {
+    await openGrid(buildFirstTermRecord([{ name: 'Art', targetLetter: 'D' }]))
+    await pressButton('Art, Fall, target D')
+
+    await pressButton('Clear grade')
+
+    expect(getButton('Art, Fall, no grade')).toBeOnTheScreen()
   })
 
   it('sets the target in a planned term', async () => {
@@ -151,6 +182,15 @@ it('adds a summer class to the summer term only', async () => {
   await pressButton('Add 1 class')
 
   expect(getButton(/^Geometry,/)).toHaveAccessibleName('Geometry, Summer, no grade')
+})
+
+it('adds no summer session when its class picker is cancelled', async () => {
+  await openGrid()
+  await pressButton(/^Add a summer session/)
+
+  await pressButton('Close')
+
+  expect(getButton(/^Add a summer session/)).toBeOnTheScreen()
 })
 
 describe('entering the first two years of the sample student', () => {

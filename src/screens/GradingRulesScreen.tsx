@@ -48,7 +48,7 @@ export function GradingRulesScreen() {
   )
   const footer = (
     <>
-      {!draftRuleSet && (
+      {!draftRuleSet && formState.isSubmitted && (
         <Notice tone="danger" message="Fix the marked fields to save these rules." />
       )}
       <Button
@@ -63,7 +63,7 @@ export function GradingRulesScreen() {
 
   return (
     <Screen header={header} footer={footer}>
-      <BasicRuleFields form={form} />
+      <BasicRuleFields form={form} storedRuleSet={ruleSet} />
       <Accordion
         title="Advanced"
         subtitle="Cutoffs, letter points and bonus limit"

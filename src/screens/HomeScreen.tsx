@@ -7,7 +7,7 @@ import { GpaChart } from '../gpa/GpaChart'
 import { CurrentClassList } from '../home/CurrentClassList'
 import { CurrentGpaCard } from '../home/CurrentGpaCard'
 import { GoalSummary } from '../home/GoalSummary'
-import { LockedTermNotice } from '../home/LockedTermNotice'
+import { NextTermNotice } from '../home/NextTermNotice'
 import { usePlan } from '../state/derivedData'
 import { useAppStore } from '../state/storeContext'
 import { setCurrentTerm } from '../state/termActions'
@@ -63,7 +63,7 @@ export function HomeScreen() {
         breakdown={breakdown}
         onOpenBreakdown={() => navigation.navigate('GpaBreakdown')}
       />
-      <LockedTermNotice
+      <NextTermNotice
         terms={record.terms}
         onStartTerm={(termId) => setCurrentTerm(store, termId)}
       />
@@ -97,7 +97,11 @@ export function HomeScreen() {
       {isPickerOpen && (
         <ClassPickerSheet
           year={currentTerm.year}
-          terms={listYearTerms(record.terms, currentTerm.year)}
+          terms={
+            currentTerm.kind === 'summer'
+              ? [currentTerm]
+              : listYearTerms(record.terms, currentTerm.year)
+          }
           onClose={() => setIsPickerOpen(false)}
           onAdded={openGrades}
         />

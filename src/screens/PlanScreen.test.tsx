@@ -3,9 +3,8 @@ import { buildRecord } from '../../dev/records/buildRecord'
 import { generateRecord } from '../../dev/records/generateRecord'
 import { buildSampleRecord } from '../../dev/records/sampleStudent'
 import sampleStudent from '../../dev/records/sampleStudent.json'
-import { typeGoal } from '../../test/flows'
 import { renderApp } from '../../test/renderApp'
-import { getButton, openTab, pressButton, pressRadio } from '../../test/userActions'
+import { getButton, openTab, pressButton, pressRadio, typeText } from '../../test/userActions'
 
 async function openPlan(record = buildSampleRecord()) {
   await renderApp({ record })
@@ -45,16 +44,36 @@ it.each([
 ])('shows an inline error for the goal %j', async (text, expectedError) => {
   await openPlan()
 
-  await typeGoal(text)
+  await typeText('Goal GPA', text)
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedError)
+})
+
+it('keeps a typed goal when the kind changes before the field loses the focus', async () => {
+  await openPlan()
+  await typeText('Goal GPA', '4.1')
+
+  await pressRadio('Unweighted')
+  await pressRadio('Weighted')
+
+  expect(screen.getByLabelText('Goal GPA')).toHaveDisplayValue('4.10')
+})
+
+it('keeps the previous goal when typing ends in an invalid one', async () => {
+  await openPlan()
+
+  await typeText('Goal GPA', '4')
+  await typeText('Goal GPA', '45')
+  await openTab('Home')
+
+  expect(getButton(/^Goal 4.15 weighted/)).toBeOnTheScreen()
 })
 
 it('says why AP cannot lift an unweighted goal', async () => {
   await openPlan()
   await pressRadio('Unweighted')
 
-  await typeGoal('3.95')
+  await typeText('Goal GPA', '3.95')
 
   expect(
     screen.getByText(/^Not reachable even with all AP\. AP classes add nothing/),

@@ -51,6 +51,27 @@ describe('grading rules', () => {
     expect(await screen.findByRole('alert', { name: 'Must be below 75.' })).toBeOnTheScreen()
   })
 
+  it('keeps a stored custom cutoff when plus/minus is switched on and off', async () => {
+    await pressButton(/^Advanced/)
+    await typeText('A starts at', '89.5')
+    await pressButton('Save rules')
+
+    await setSwitch('Plus and minus grades', true)
+    await setSwitch('Plus and minus grades', false)
+
+    expect(screen.getByLabelText('A starts at')).toHaveDisplayValue('89.5')
+  })
+
+  it('ignores invalid points of a letter that whole letters hide', async () => {
+    await pressButton(/^Advanced/)
+    await setSwitch('Plus and minus grades', true)
+    await typeText('A minus points', '')
+
+    await setSwitch('Plus and minus grades', false)
+
+    expect(screen.getByLabelText('Your weighted GPA, 4.00')).toBeOnTheScreen()
+  })
+
   it('shows the previous rules again on Undo', async () => {
     await typeText('AP bonus', '2')
     await pressButton('Save rules')

@@ -4,6 +4,7 @@ import type { ScreenProps } from '../model/routes'
 import { describeAssumedLetter } from '../plan/goalLabels'
 import {
   applyDraftToCourse,
+  assumeTopCurrentGrades,
   calculateProjection,
   EMPTY_DRAFT,
   usesAssumedLetter,
@@ -70,7 +71,14 @@ export function WhatIfScreen({ navigation, route }: ScreenProps<'WhatIf'>) {
 
   return (
     <Screen
-      header={<WhatIfSummary goal={record.goal} baseline={baseline} projection={projection} />}
+      header={
+        <WhatIfSummary
+          goal={record.goal}
+          baseline={baseline}
+          projection={projection}
+          bestProjection={calculateProjection(assumeTopCurrentGrades(plan), draft)}
+        />
+      }
       footer={
         <Row gap="md">
           <Button

@@ -10,8 +10,7 @@ const LINK_PATTERN = /capward:\/\/share\/?(?:\?data=([\w-]*))?/i
 const newerPayloadSchema = z.object({ v: z.int().gt(SHARE_VERSION) })
 
 export type ShareFailure = 'tooLarge' | 'noLink' | 'malformed' | 'newerVersion'
-export type ShareDecodeResult =
-  { ok: true; payload: SharePayload } | { ok: false; reason: ShareFailure }
+type ShareDecodeResult = { ok: true; payload: SharePayload } | { ok: false; reason: ShareFailure }
 
 export function isShareUrl(url: string): boolean {
   return url.toLowerCase().startsWith(LINK_PREFIX)

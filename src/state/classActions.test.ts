@@ -4,6 +4,7 @@ import { createTestStore, listStoreCourses, undoLastAction } from '../../test/te
 import { loadRecord } from '../storage/loadRecord'
 import { getCurrentTerm } from '../terms/termQueries'
 import { addClasses, deleteClass, setGrade } from './classActions'
+import { setCurrentTerm } from './termActions'
 
 const CLASS_DETAILS = {
   name: 'Art',
@@ -39,4 +40,19 @@ it('refuses a grade in a locked term', async () => {
   await setGrade(store, listStoreCourses(store)[0].id, 'F')
 
   expect(store.getState().toast.message).toBe('Fall 9 is locked. Unlock it to make changes.')
+})
+
+it('refuses an Undo that would put a grade into a planned term', async () => {
+  const spring = { year: 9, index: 1 }
+  const record = buildRecord({
+    current: spring,
+    terms: [{ ...spring, courses: [{ finalLetter: 'A' }] }],
+  })
+  const { store } = await createTestStore(record)
+  await deleteClass(store, listStoreCourses(store)[0].classId, [record.terms[1].id])
+  await setCurrentTerm(store, record.terms[0].id)
+
+  await undoLastAction(store)
+
+  expect(store.getState().toast.message).toBe('Spring 9 hasn’t started, so it can’t hold grades.')
 })

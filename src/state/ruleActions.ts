@@ -1,10 +1,10 @@
-import type { RuleSet } from '../model/ruleSet'
+import { ruleSetSchema, type RuleSet } from '../model/ruleSet'
 import type { AppStore } from './appStore'
 import { commitRecord } from './commit'
 import { showToast } from './toastActions'
 
 function commitRuleSet(store: AppStore, ruleSet: RuleSet): Promise<boolean> {
-  return commitRecord(store, (record) => ({ ...record, ruleSet }))
+  return commitRecord(store, (record) => ({ ...record, ruleSet: ruleSetSchema.parse(ruleSet) }))
 }
 
 export async function saveRuleSet(store: AppStore, ruleSet: RuleSet): Promise<boolean> {

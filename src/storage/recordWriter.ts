@@ -1,6 +1,7 @@
 import type { Database } from '../model/services'
 import type { RecordUpdate, StudentRecord } from '../model/studentRecord'
 import { assertLockedTermsUnchanged } from '../terms/locking'
+import { assertPlannedTermsUngraded } from '../terms/schedule'
 import { overwriteRecord, saveRecord } from './saveRecord'
 
 export interface RecordWriter {
@@ -13,6 +14,7 @@ export interface RecordWriter {
 function runGuardedUpdate(record: StudentRecord, update: RecordUpdate): StudentRecord {
   const nextRecord = update(record)
   assertLockedTermsUnchanged(record.terms, nextRecord.terms)
+  assertPlannedTermsUngraded(nextRecord.terms)
   return nextRecord
 }
 

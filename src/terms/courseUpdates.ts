@@ -1,3 +1,4 @@
+import { hasGradeData } from '../gradebook/courseGrade'
 import type { Course } from '../model/course'
 import type { GradeLetter } from '../model/letter'
 import { updateById } from '../model/lists'
@@ -17,9 +18,13 @@ export function updateCourse(
   return updateById(terms, term.id, () => ({ ...term, courses }))
 }
 
-/** Sets `targetLetter` in a planned term, and the final grade in a started one. */
+/**
+ * Sets `targetLetter` in a planned term, and the final grade in a started one. Clearing a course
+ * that has no grade clears its target.
+ */
 export function applyGradeInput(terms: Term[], courseId: string, grade: GradeInput): Term[] {
   return updateCourse(terms, courseId, (course, term) => {
+    if (grade === null && !hasGradeData(course)) return { ...course, targetLetter: null }
     if (term.status !== 'planned') {
       return typeof grade === 'number'
         ? { ...course, finalLetter: null, finalPercent: grade }

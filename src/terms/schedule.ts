@@ -48,6 +48,18 @@ export function removeSummerTerm(terms: Term[], termId: string): Term[] {
   return removeById(terms, termId)
 }
 
+export function assertPlannedTermsUngraded(terms: Term[]): void {
+  const gradedTerm = terms.find(
+    (term) => term.status === 'planned' && term.courses.some(hasGradeData),
+  )
+  if (gradedTerm) {
+    throw new ValidationError(
+      `Term ${gradedTerm.id} has status "planned" but holds grades or scores`,
+      `${getTermLabel(gradedTerm)} hasn’t started, so it can’t hold grades.`,
+    )
+  }
+}
+
 function revertToPlanned(term: Term): Term {
   if (term.status === 'planned') return term
   if (term.status === 'locked' || term.courses.some(hasGradeData)) {

@@ -63,7 +63,7 @@ export const darkColors: Colors = {
   shadow: 'rgba(0, 0, 0, 0.55)',
 }
 
-export interface ColorPair {
+interface ColorPair {
   foreground: ColorName
   background: ColorName
 }

@@ -20,7 +20,7 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY
 
-export const MAX_FONT_SCALE = 2
+const MAX_FONT_SCALE = 2
 /** For text in a control of fixed width, such as a grid cell, a key or a tab. */
 export const COMPACT_FONT_SCALE = 1.3
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { buildFirstTermRecord } from '../../dev/records/buildRecord'
-import { expectDisplayedGpas, typeGoal } from '../flows'
+import { expectDisplayedGpas } from '../flows'
 import { renderApp } from '../renderApp'
-import { moveSlider, openTab, pressButton } from '../userActions'
+import { moveSlider, openTab, pressButton, typeText } from '../userActions'
 
 const AP_STOP_INDEX = 2
 const plannedCourses = ['Biology', 'History', 'Physics'].map((name) => ({
@@ -38,7 +38,7 @@ it('check 8: shows the required AP count for a goal above the ceiling', async ()
   await renderApp({ record })
   await openTab('Plan')
 
-  await typeGoal('4.2')
+  await typeText('Goal GPA', '4.2')
 
   expect(
     screen.getByText(/Move 2 classes up to AP and earn all A’s to reach it: Biology and History\./),

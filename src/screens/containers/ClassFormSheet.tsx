@@ -1,6 +1,7 @@
 import { ClassForm } from '../../classes/ClassForm'
 import {
   createClassEdit,
+  getInitialDetails,
   listUnlockedTermIds,
   type ClassFormOutput,
 } from '../../classes/classFormValues'
@@ -12,18 +13,21 @@ import { Sheet } from '../../ui/sheet/Sheet'
 
 interface Props {
   classId: string
+  /** The course whose values the form starts from. */
+  courseId?: string
   /** Editing and deleting affect only the class's courses in these terms. */
   terms: Term[]
   onClose: () => void
 }
 
-export function ClassFormSheet({ classId, terms, onClose }: Props) {
+export function ClassFormSheet({ classId, courseId, terms, onClose }: Props) {
   const store = useAppStore()
   const row = listClassRows(terms).find((classRow) => classRow.classId === classId)
   if (!row) return null
 
+  const initialDetails = getInitialDetails(row, courseId)
   const submitEdit = async (values: ClassFormOutput) => {
-    if (await editClass(store, createClassEdit(row, terms, values))) onClose()
+    if (await editClass(store, createClassEdit(row, terms, initialDetails, values))) onClose()
   }
   const submitDeletion = () => {
     onClose()
@@ -32,7 +36,13 @@ export function ClassFormSheet({ classId, terms, onClose }: Props) {
 
   return (
     <Sheet title="Edit class" onClose={onClose}>
-      <ClassForm row={row} terms={terms} onSubmit={submitEdit} onDelete={submitDeletion} />
+      <ClassForm
+        row={row}
+        initialDetails={initialDetails}
+        terms={terms}
+        onSubmit={submitEdit}
+        onDelete={submitDeletion}
+      />
     </Sheet>
   )
 }

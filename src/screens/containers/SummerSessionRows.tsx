@@ -19,11 +19,18 @@ interface Props {
 export function SummerSessionRows({ year, onOpenSheet }: Props) {
   const store = useAppStore()
   const summerTerm = findSummerTerm(useRecord().terms, year)
-  const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const [picker, setPicker] = useState<{ isNewTerm: boolean } | null>(null)
 
   async function openClassPicker() {
     onOpenSheet()
-    setIsPickerOpen(await addSummerSession(store, year))
+    if (await addSummerSession(store, year)) setPicker({ isNewTerm: !summerTerm })
+  }
+
+  /** Cancelling the picker also cancels a session that was added for it. */
+  function closeClassPicker() {
+    const term = findSummerTerm(store.getState().record.terms, year)
+    if (picker?.isNewTerm && term?.courses.length === 0) void removeSummerSession(store, term.id)
+    setPicker(null)
   }
 
   return (
@@ -45,8 +52,8 @@ export function SummerSessionRows({ year, onOpenSheet }: Props) {
           />
         </>
       )}
-      {isPickerOpen && summerTerm && (
-        <ClassPickerSheet year={year} terms={[summerTerm]} onClose={() => setIsPickerOpen(false)} />
+      {picker && summerTerm && (
+        <ClassPickerSheet year={year} terms={[summerTerm]} onClose={closeClassPicker} />
       )}
     </>
   )
