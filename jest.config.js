@@ -22,6 +22,10 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      ...(platform === 'ios' ? ['\\.android\\.test'] : []),
+    ],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.ts'],

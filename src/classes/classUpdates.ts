@@ -19,7 +19,7 @@ export interface ClassEdit {
 }
 
 /** A course and its position, recorded before deletion for Undo. */
-export interface CourseSnapshot {
+export interface CourseLocation {
   termId: string
   index: number
   course: Course
@@ -89,20 +89,20 @@ export function applyClassEdit(terms: Term[], edit: ClassEdit): Term[] {
   return removeClass(extendedTerms, classId, edit.removedTermIds)
 }
 
-export function listCourseSnapshots(
+export function listCourseLocations(
   terms: Term[],
   classId: string,
   termIds: string[],
-): CourseSnapshot[] {
+): CourseLocation[] {
   return terms
     .filter((term) => termIds.includes(term.id))
     .flatMap((term) => term.courses.map((course, index) => ({ termId: term.id, index, course })))
     .filter(({ course }) => course.classId === classId)
 }
 
-export function restoreCourses(terms: Term[], snapshots: CourseSnapshot[]): Term[] {
+export function restoreCourses(terms: Term[], locations: CourseLocation[]): Term[] {
   let nextTerms = terms
-  for (const { termId, index, course } of snapshots) {
+  for (const { termId, index, course } of locations) {
     const term = terms.find(({ id }) => id === termId)
     if (!term || term.courses.some(({ classId }) => classId === course.classId)) {
       throw new ValidationError(

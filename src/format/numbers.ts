@@ -39,3 +39,10 @@ export function formatPoints(points: number): string {
   const text = formatDecimal(points)
   return text.includes('.') ? text : `${text}.0`
 }
+
+/** Two decimals, or more where the sum has them, so that the division on screen is exact. */
+export function formatPointTotal(points: number): string {
+  const exactText = formatDecimal(points)
+  const roundedText = formatFixed(points, 2)
+  return exactText.length > roundedText.length ? exactText : roundedText
+}

@@ -1,17 +1,10 @@
-import { formatDecimal, formatFixed, formatGpa } from '../format/numbers'
+import { formatDecimal, formatFixed, formatGpa, formatPointTotal } from '../format/numbers'
 import type { GpaKind } from '../model/goal'
 import { GradientCard } from '../ui/Gradient'
 import { Column, Row } from '../ui/Stack'
 import { Text } from '../ui/Text'
 import { useIsNarrow } from '../ui/useIsNarrow'
 import type { Gpa } from './calculateGpa'
-
-/** Two decimals, or more where the sum has them, so that the division on screen is exact. */
-export function formatPointTotal(points: number): string {
-  const exactText = formatDecimal(points)
-  const roundedText = formatFixed(points, 2)
-  return exactText.length > roundedText.length ? exactText : roundedText
-}
 
 export function GpaEquationCard({ gpa, kind }: { gpa: Gpa; kind: GpaKind }) {
   const points = formatPointTotal(gpa.points[kind])

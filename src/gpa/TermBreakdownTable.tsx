@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
-import { formatDecimal, formatGpa, NO_VALUE } from '../format/numbers'
+import { formatDecimal, formatGpa, formatPointTotal, NO_VALUE } from '../format/numbers'
 import { joinSpokenParts } from '../format/text'
-import { formatSpokenGrade } from '../gradebook/GradeChip'
+import { formatSpokenGrade } from '../gradebook/gradeLabels'
 import type { GpaKind } from '../model/goal'
 import type { RuleSet } from '../model/ruleSet'
 import { formatLetter } from '../rules/letterLabels'
@@ -15,7 +15,6 @@ import { Text, type AppTextProps } from '../ui/Text'
 import { useCompactFontScale } from '../ui/useCompactFontScale'
 import { BREAKDOWN_COLUMNS, createBreakdownRow } from './breakdownRows'
 import type { CourseResult, TermResult } from './gpaBreakdown'
-import { formatPointTotal } from './GpaEquationCard'
 
 const CELL_WIDTH = 44
 

@@ -9,10 +9,11 @@ import { MATCH_TOLERANCE, type MatchResult, type RuleCandidate } from './matchRu
 
 const CURRENT_TERM_LABELS = { included: 'Counting this term', omitted: 'Leaving out this term' }
 
-/** The label that holds for all `candidates`. The notice then shows it in place of each card. */
+/** The label that several `candidates` all have. The notice then shows it in place of each card. */
 function findSharedTermLabel(candidates: RuleCandidate[]): string | null {
   const currentTerm = candidates[0]?.currentTerm
-  const isShared = candidates.every((candidate) => candidate.currentTerm === currentTerm)
+  const isShared =
+    candidates.length > 1 && candidates.every((candidate) => candidate.currentTerm === currentTerm)
   return currentTerm && isShared ? CURRENT_TERM_LABELS[currentTerm] : null
 }
 

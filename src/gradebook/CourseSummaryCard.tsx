@@ -14,7 +14,7 @@ import type { LabeledAction } from '../ui/labeledAction'
 import { Column, Row } from '../ui/Stack'
 import { Text } from '../ui/Text'
 import { getCurrentGrade, getLiveGrade, isCountedInGpa, type CourseGrade } from './courseGrade'
-import { formatSpokenGrade } from './GradeChip'
+import { formatSpokenGrade } from './gradeLabels'
 
 function describeStanding(course: Course, grade: CourseGrade | null, ruleSet: RuleSet): string {
   if (!grade) return 'No scores yet'

@@ -1,7 +1,6 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native'
 import { formatPercent, NO_VALUE } from '../format/numbers'
-import { joinSpokenParts } from '../format/text'
-import { formatLetter, formatSpokenLetter } from '../rules/letterLabels'
+import { formatLetter } from '../rules/letterLabels'
 import type { ColorName } from '../theme/colors'
 import { MIN_TOUCH_SIZE, RADII } from '../theme/layout'
 import { useTheme } from '../theme/ThemeProvider'
@@ -30,13 +29,6 @@ const CHIP_STYLES = {
 export type GradeChipVariant = keyof typeof CHIP_STYLES
 
 const GRADE_CHIP_WIDTH = 56
-
-export function formatSpokenGrade(grade: CourseGrade | null): string {
-  if (!grade) return 'no grade'
-  const letter = formatSpokenLetter(grade.letter)
-  if (grade.source === 'target') return `target ${letter}`
-  return joinSpokenParts(letter, grade.percent !== null && formatPercent(grade.percent))
-}
 
 interface Props {
   grade: CourseGrade | null

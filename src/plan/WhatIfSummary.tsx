@@ -1,21 +1,23 @@
 import { formatGpa } from '../format/numbers'
 import { isAtLeast } from '../format/rounding'
 import type { GpaPair } from '../gpa/calculateGpa'
+import { GPA_KIND_LABELS } from '../gpa/gpaLabels'
 import { GpaSummaryCard } from '../gpa/GpaSummaryCard'
 import { GPA_KINDS, type Goal } from '../model/goal'
 import { formatGpaAgainstGoal } from './goalLabels'
 import { getGoalTarget } from './goalStatus'
 
+/** Each text is short, because a second line would move the slider under the thumb. */
 function describeGoals({ goal, projection, bestProjection }: Props): string[] {
   return GPA_KINDS.flatMap((kind) => {
     const targetGpa = getGoalTarget(goal, kind)
     if (targetGpa === null) return []
-    const goalText = `your ${formatGpa(targetGpa)} ${kind} goal`
-    if (isAtLeast(projection[kind], targetGpa)) return `This meets ${goalText}.`
+    const goalText = `${GPA_KIND_LABELS[kind]} goal ${formatGpa(targetGpa)}`
+    if (isAtLeast(projection[kind], targetGpa)) return `${goalText}: met.`
     if (bestProjection && isAtLeast(bestProjection[kind], targetGpa)) {
-      return `With top grades this term too, this meets ${goalText}.`
+      return `${goalText}: met with A’s this term.`
     }
-    return `${formatGpaAgainstGoal(projection[kind], targetGpa)} is short of ${goalText}.`
+    return `${goalText}: not met at ${formatGpaAgainstGoal(projection[kind], targetGpa)}.`
   })
 }
 

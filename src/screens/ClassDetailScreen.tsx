@@ -19,14 +19,11 @@ import { Notice } from '../ui/Notice'
 import { Screen } from '../ui/Screen'
 import { Row } from '../ui/Stack'
 import { TextButton } from '../ui/TextButton'
+import { CategorySheet } from './containers/CategorySheet'
 import { ClassFormSheet } from './containers/ClassFormSheet'
-import {
-  CategorySheet,
-  GradeSheet,
-  ScoreSheet,
-  TrialScoreSheet,
-  type ScoreSheetTarget,
-} from './containers/GradebookSheets'
+import { GradeSheet } from './containers/GradeSheet'
+import { ScoreSheet, type ScoreSheetTarget } from './containers/ScoreSheet'
+import { TrialScoreSheet } from './containers/TrialScoreSheet'
 
 export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetail'>) {
   const { courseId } = route.params

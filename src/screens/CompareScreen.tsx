@@ -19,8 +19,8 @@ import { IconButton } from '../ui/IconButton'
 import { Notice } from '../ui/Notice'
 import { Screen } from '../ui/Screen'
 import { SectionHeader } from '../ui/SectionHeader'
-import { CollegeDetailsSheet } from './containers/CollegeSheets'
-import { PasteLinkSheet } from './containers/ShareSheets'
+import { CollegeDetailsSheet } from './containers/CollegeDetailsSheet'
+import { PasteLinkSheet } from './containers/PasteLinkSheet'
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>) {
   const { shareText } = route.params

@@ -19,8 +19,10 @@ import { Column, Row } from '../ui/Stack'
 import { TextButton } from '../ui/TextButton'
 import { useBackButton } from '../ui/useBackButton'
 import { useDebouncedValue } from '../ui/useDebouncedValue'
-import { CollegeDetailsSheet, CustomCollegeSheet } from './containers/CollegeSheets'
-import { PasteLinkSheet, ShareListSheet } from './containers/ShareSheets'
+import { CollegeDetailsSheet } from './containers/CollegeDetailsSheet'
+import { CustomCollegeSheet } from './containers/CustomCollegeSheet'
+import { PasteLinkSheet } from './containers/PasteLinkSheet'
+import { ShareListSheet } from './containers/ShareListSheet'
 
 const SEARCH_DELAY_MS = 120
 

@@ -7,13 +7,13 @@ import { useRecord } from '../state/useRecord'
 import { formatGradeLevel, TERM_SYSTEM_LABELS } from '../terms/termLabels'
 import { getCurrentTerm, getTermSystem } from '../terms/termQueries'
 import { ListCard } from '../ui/Card'
+import { Footnote } from '../ui/Footnote'
 import { IconBadge } from '../ui/IconBadge'
 import { ListRow } from '../ui/ListRow'
 import { Screen } from '../ui/Screen'
 import { SectionHeader } from '../ui/SectionHeader'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import { Column, Row } from '../ui/Stack'
-import { Text } from '../ui/Text'
 import { TextButton } from '../ui/TextButton'
 import { GpaSharingRow } from './containers/GpaSharingRow'
 import { PurchaseSettings } from './containers/PurchaseSettings'
@@ -71,10 +71,10 @@ export function SettingsScreen() {
       <PurchaseSettings />
 
       <Column>
-        <Text variant="footnote" color="textMuted" align="center">
+        <Footnote>
           GPA figures are estimates and college averages are approximate. Your school’s transcript
           is the official record.
-        </Text>
+        </Footnote>
         <Row wrap gap="xl" justify="center">
           <TextButton label="Privacy" onPress={() => navigation.navigate('Privacy')} />
           <TextButton label="Terms" onPress={() => navigation.navigate('Terms')} />

@@ -20,8 +20,9 @@ import { playSelectionHaptic } from '../ui/haptics'
 import { useIncrementalItems } from '../ui/IncrementalList'
 import { Screen } from '../ui/Screen'
 import { StepTitle } from '../ui/ScreenTitle'
+import { LockControls } from './containers/LockControls'
 import { NoGradesState } from './containers/NoGradesState'
-import { LockControls, UnlockControls } from './containers/TermLockControls'
+import { UnlockControls } from './containers/UnlockControls'
 import { useGradeEntry } from './containers/useGradeEntry'
 
 const ROWS_PER_BATCH = 8

@@ -1,11 +1,11 @@
 import {
   applyClassEdit,
   insertClasses,
-  listCourseSnapshots,
+  listCourseLocations,
   restoreCourses,
   removeClass,
   type ClassEdit,
-  type CourseSnapshot,
+  type CourseLocation,
 } from '../classes/classUpdates'
 import { hasGradeData } from '../gradebook/courseGrade'
 import type { ClassDetails } from '../model/course'
@@ -14,10 +14,10 @@ import type { AppStore } from './appStore'
 import { commitTerms } from './commit'
 import { showToast } from './toastActions'
 
-function offerCourseRestore(store: AppStore, message: string, snapshots: CourseSnapshot[]) {
+function offerCourseRestore(store: AppStore, message: string, locations: CourseLocation[]) {
   showToast(store, {
     message,
-    onUndo: () => commitTerms(store, (terms) => restoreCourses(terms, snapshots)),
+    onUndo: () => commitTerms(store, (terms) => restoreCourses(terms, locations)),
   })
 }
 
@@ -30,18 +30,18 @@ export function addClasses(
 }
 
 export async function editClass(store: AppStore, edit: ClassEdit): Promise<boolean> {
-  const snapshots = listCourseSnapshots(
+  const locations = listCourseLocations(
     store.getState().record.terms,
     edit.classId,
     edit.removedTermIds,
   )
   const isSaved = await commitTerms(store, (terms) => applyClassEdit(terms, edit))
-  if (isSaved && snapshots.length > 0) {
-    const hadGrades = snapshots.some(({ course }) => hasGradeData(course))
+  if (isSaved && locations.length > 0) {
+    const hadGrades = locations.some(({ course }) => hasGradeData(course))
     offerCourseRestore(
       store,
       hadGrades ? 'Term removed, along with its grades' : 'Term removed',
-      snapshots,
+      locations,
     )
   }
   return isSaved
@@ -53,10 +53,10 @@ export async function deleteClass(
   classId: string,
   termIds: string[],
 ): Promise<boolean> {
-  const snapshots = listCourseSnapshots(store.getState().record.terms, classId, termIds)
+  const locations = listCourseLocations(store.getState().record.terms, classId, termIds)
   const isSaved = await commitTerms(store, (terms) => removeClass(terms, classId, termIds))
-  const name = snapshots.at(-1)?.course.name
-  if (isSaved && name) offerCourseRestore(store, `${name} deleted`, snapshots)
+  const name = locations.at(-1)?.course.name
+  if (isSaved && name) offerCourseRestore(store, `${name} deleted`, locations)
   return isSaved
 }
 

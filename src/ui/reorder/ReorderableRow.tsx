@@ -82,7 +82,7 @@ export function ReorderableRow({
   })
 
   function setHeight(height: number) {
-    // modify runs on the UI thread, so rows that are measured in one frame do not overwrite each other.
+    // modify runs on the UI thread, so rows measured in one frame do not overwrite each other.
     heights.modify((current) => {
       'worklet'
       return { ...current, [id]: height }

@@ -18,7 +18,7 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps) {
         style,
         styles.background,
         getFloatingShadow(colors),
-        { backgroundColor: colors.surface },
+        { backgroundColor: colors.surface, borderColor: colors.border },
       ]}
     />
   )
@@ -79,6 +79,9 @@ export function SheetContainer({ sheetId, onEscape, children }: ContainerProps) 
 
 const styles = StyleSheet.create({
   background: {
+    // The border separates a sheet from a card in the dark theme. Its sides lie off screen.
+    marginHorizontal: -1,
+    borderWidth: 1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     pointerEvents: 'none',

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
 import { formatCount } from '../../format/text'
 import { describeGpaPair } from '../../gpa/gpaLabels'
-import { PasteLinkForm } from '../../share/PasteLinkForm'
 import { shareDreamList } from '../../state/collegeActions'
 import { useGpaBreakdown } from '../../state/derivedData'
 import { useAppState, useAppStore } from '../../state/storeContext'
@@ -46,22 +44,6 @@ export function ShareListSheet({ onClose }: { onClose: () => void }) {
         label="Share link"
         onPress={() => shareDreamList(store).then(onClose)}
       />
-    </Sheet>
-  )
-}
-
-export function PasteLinkSheet({ onClose }: { onClose: () => void }) {
-  const navigation = useNavigation()
-  const { sharing } = useAppStore().services
-
-  function openCompare(shareText: string) {
-    onClose()
-    navigation.navigate('Compare', { shareText })
-  }
-
-  return (
-    <Sheet title="Paste a friend’s link" onClose={onClose}>
-      <PasteLinkForm readClipboardText={() => sharing.readClipboardText()} onSubmit={openCompare} />
     </Sheet>
   )
 }
