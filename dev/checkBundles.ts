@@ -1,18 +1,24 @@
-// Checks the output of `expo export --source-maps`: size, and no module from dev/ or test/.
+// Checks the release bundles: bytecode size, and no module from dev/ or test/. The size comes from
+// an export without source maps, because only that bytecode includes its debug information.
 import { readFileSync, statSync } from 'node:fs'
 import path from 'node:path'
 
-const OUTPUT_DIRECTORY = 'dist'
+const BYTECODE_DIRECTORY = 'dist/bytecode'
+const SOURCE_MAP_DIRECTORY = 'dist/source-maps'
 const MAX_BYTECODE_BYTES = 5_900_000
 
-function readOutputJson(fileName: string) {
-  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, fileName), 'utf8'))
+function readJson(filePath: string) {
+  return JSON.parse(readFileSync(filePath, 'utf8'))
+}
+
+function getBundlePath(exportDirectory: string, platform: string): string {
+  const metadata = readJson(path.join(exportDirectory, 'metadata.json'))
+  return path.join(exportDirectory, metadata.fileMetadata[platform].bundle)
 }
 
 for (const platform of ['ios', 'android']) {
-  const bundleName: string = readOutputJson('metadata.json').fileMetadata[platform].bundle
-  const byteCount = statSync(path.join(OUTPUT_DIRECTORY, bundleName)).size
-  const sources: string[] = readOutputJson(`${bundleName}.map`).sources
+  const byteCount = statSync(getBundlePath(BYTECODE_DIRECTORY, platform)).size
+  const sources: string[] = readJson(`${getBundlePath(SOURCE_MAP_DIRECTORY, platform)}.map`).sources
   const devSources = sources.filter((source) => /^\/(dev|test)\/|^\/src\/.*\.test\./.test(source))
 
   // Guards the pattern above against a change in how the source map spells paths.
