@@ -10,15 +10,19 @@ import {
 import { hasGradeData } from '../gradebook/courseGrade'
 import type { ClassDetails } from '../model/course'
 import { applyGradeInput, type GradeInput } from '../terms/courseUpdates'
+import type { ToastContent } from '../ui/Toast'
 import type { AppStore } from './appStore'
 import { commitTerms } from './commit'
-import { showToast } from './toastActions'
 
-function offerCourseRestore(store: AppStore, message: string, locations: CourseLocation[]) {
-  showToast(store, {
+function createUndoToast(
+  store: AppStore,
+  message: string,
+  locations: CourseLocation[],
+): ToastContent {
+  return {
     message,
     onUndo: () => commitTerms(store, (terms) => restoreCourses(terms, locations)),
-  })
+  }
 }
 
 export function addClasses(
@@ -29,35 +33,24 @@ export function addClasses(
   return commitTerms(store, (terms) => insertClasses(terms, classes, termIds))
 }
 
-export async function editClass(store: AppStore, edit: ClassEdit): Promise<boolean> {
+export function editClass(store: AppStore, edit: ClassEdit): Promise<boolean> {
   const locations = listCourseLocations(
     store.getState().record.terms,
     edit.classId,
     edit.removedTermIds,
   )
-  const isSaved = await commitTerms(store, (terms) => applyClassEdit(terms, edit))
-  if (isSaved && locations.length > 0) {
-    const hadGrades = locations.some(({ course }) => hasGradeData(course))
-    offerCourseRestore(
-      store,
-      hadGrades ? 'Term removed, along with its grades' : 'Term removed',
-      locations,
-    )
-  }
-  return isSaved
+  const hadGrades = locations.some(({ course }) => hasGradeData(course))
+  const message = hadGrades ? 'Term removed, along with its grades' : 'Term removed'
+  const toast = locations.length > 0 ? createUndoToast(store, message, locations) : undefined
+  return commitTerms(store, (terms) => applyClassEdit(terms, edit), toast)
 }
 
 /** Deletes the courses that the class has in `termIds`. */
-export async function deleteClass(
-  store: AppStore,
-  classId: string,
-  termIds: string[],
-): Promise<boolean> {
+export function deleteClass(store: AppStore, classId: string, termIds: string[]): Promise<boolean> {
   const locations = listCourseLocations(store.getState().record.terms, classId, termIds)
-  const isSaved = await commitTerms(store, (terms) => removeClass(terms, classId, termIds))
   const name = locations.at(-1)?.course.name
-  if (isSaved && name) offerCourseRestore(store, `${name} deleted`, locations)
-  return isSaved
+  const toast = name ? createUndoToast(store, `${name} deleted`, locations) : undefined
+  return commitTerms(store, (terms) => removeClass(terms, classId, termIds), toast)
 }
 
 export function setGrade(store: AppStore, courseId: string, grade: GradeInput): Promise<boolean> {

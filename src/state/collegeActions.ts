@@ -10,7 +10,7 @@ import type { College, CustomCollege } from '../model/college'
 import { createShareMessage } from '../share/shareMessage'
 import type { AppStore } from './appStore'
 import { commitRecord } from './commit'
-import { runWithErrorToast, showToast } from './toastActions'
+import { runWithErrorToast } from './toastActions'
 
 export function addCollege(store: AppStore, college: College, index?: number): Promise<boolean> {
   return commitRecord(store, (record) => insertDreamCollege(record, college, index))
@@ -24,16 +24,12 @@ export function moveCollege(store: AppStore, collegeId: string, index: number): 
   return commitRecord(store, (record) => moveDreamCollege(record, collegeId, index))
 }
 
-export async function deleteCollege(store: AppStore, college: College): Promise<boolean> {
+export function deleteCollege(store: AppStore, college: College): Promise<boolean> {
   const index = store.getState().record.dreamCollegeIds.indexOf(college.id)
-  const isSaved = await commitRecord(store, (record) => removeDreamCollege(record, college.id))
-  if (isSaved) {
-    showToast(store, {
-      message: `${college.name} removed`,
-      onUndo: () => addCollege(store, college, index),
-    })
-  }
-  return isSaved
+  return commitRecord(store, (record) => removeDreamCollege(record, college.id), {
+    message: `${college.name} removed`,
+    onUndo: () => addCollege(store, college, index),
+  })
 }
 
 export async function shareDreamList(store: AppStore): Promise<void> {

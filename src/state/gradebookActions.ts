@@ -10,27 +10,32 @@ import {
   type ScoreLocation,
 } from '../gradebook/categoryUpdates'
 import type { Category, Score } from '../model/category'
+import type { Course } from '../model/course'
 import { updateCourse } from '../terms/courseUpdates'
 import { getTermCourse } from '../terms/termQueries'
+import type { ToastContent } from '../ui/Toast'
 import type { AppStore } from './appStore'
 import { commitTerms } from './commit'
-import { showToast } from './toastActions'
 
 function commitCategories(
   store: AppStore,
   courseId: string,
   update: (categories: Category[]) => Category[],
+  successToast?: ToastContent,
 ): Promise<boolean> {
-  return commitTerms(store, (terms) =>
-    updateCourse(terms, courseId, (course) => {
-      const categories = update(course.categories)
-      assertCategoryLimits(categories)
-      return { ...course, categories }
-    }),
+  function updateCategories(course: Course): Course {
+    const categories = update(course.categories)
+    assertCategoryLimits(categories)
+    return { ...course, categories }
+  }
+  return commitTerms(
+    store,
+    (terms) => updateCourse(terms, courseId, updateCategories),
+    successToast,
   )
 }
 
-export async function saveCategories(
+export function saveCategories(
   store: AppStore,
   courseId: string,
   details: CategoryDetails[],
@@ -40,19 +45,19 @@ export async function saveCategories(
   const deletedCategories = previousCategories.filter(
     ({ id }) => !details.some((detail) => detail.id === id),
   )
-  const isSaved = await commitCategories(store, courseId, (categories) =>
-    applyCategoryDetails(categories, details),
-  )
-  if (isSaved && deletedCategories.length > 0) {
-    showToast(store, {
-      message: `${formatList(deletedCategories.map(({ name }) => name))} deleted`,
-      onUndo: () =>
-        commitCategories(store, courseId, (categories) =>
-          restoreCategories(categories, previousCategories),
-        ),
-    })
+  const undoToast = {
+    message: `${formatList(deletedCategories.map(({ name }) => name))} deleted`,
+    onUndo: () =>
+      commitCategories(store, courseId, (categories) =>
+        restoreCategories(categories, previousCategories),
+      ),
   }
-  return isSaved
+  return commitCategories(
+    store,
+    courseId,
+    (categories) => applyCategoryDetails(categories, details),
+    deletedCategories.length > 0 ? undoToast : undefined,
+  )
 }
 
 export function saveScore(
@@ -66,20 +71,15 @@ export function saveScore(
   )
 }
 
-export async function deleteScore(
+export function deleteScore(
   store: AppStore,
   courseId: string,
   location: ScoreLocation,
 ): Promise<boolean> {
-  const isSaved = await commitCategories(store, courseId, (categories) =>
-    removeScore(categories, location.score.id),
-  )
-  if (isSaved) {
-    showToast(store, {
-      message: `${location.score.name ?? 'Score'} deleted`,
-      onUndo: () =>
-        commitCategories(store, courseId, (categories) => restoreScore(categories, location)),
-    })
-  }
-  return isSaved
+  const { id, name } = location.score
+  return commitCategories(store, courseId, (categories) => removeScore(categories, id), {
+    message: `${name ?? 'Score'} deleted`,
+    onUndo: () =>
+      commitCategories(store, courseId, (categories) => restoreScore(categories, location)),
+  })
 }

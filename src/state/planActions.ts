@@ -3,7 +3,6 @@ import type { WhatIfDraft } from '../plan/plan'
 import { applyDraftToTerms } from '../plan/whatIfDraft'
 import type { AppStore } from './appStore'
 import { commitRecord, commitTerms } from './commit'
-import { showToast } from './toastActions'
 
 export function setGoalTarget(
   store: AppStore,
@@ -16,8 +15,8 @@ export function setGoalTarget(
   }))
 }
 
-export async function applyWhatIfDraft(store: AppStore, draft: WhatIfDraft): Promise<boolean> {
-  const isSaved = await commitTerms(store, (terms) => applyDraftToTerms(terms, draft))
-  if (isSaved) showToast(store, { message: 'Your plan is updated' })
-  return isSaved
+export function applyWhatIfDraft(store: AppStore, draft: WhatIfDraft): Promise<boolean> {
+  return commitTerms(store, (terms) => applyDraftToTerms(terms, draft), {
+    message: 'Your plan is updated',
+  })
 }
