@@ -4,7 +4,6 @@ import type { LabeledAction } from './labeledAction'
 import { ListRow } from './ListRow'
 
 interface Props extends LabeledAction {
-  spokenLabel?: string
   trailing?: ReactNode
 }
 

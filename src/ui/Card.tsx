@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement } from 'react'
+import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import { RADII, SPACING } from '../theme/layout'
 import { useTheme } from '../theme/ThemeProvider'
@@ -15,9 +15,9 @@ export function Divider() {
 }
 
 /** A card of rows, with a divider between each pair of children. */
-export function ListCard({ children, style, ...viewProps }: ViewProps) {
+export function ListCard({ children }: PropsWithChildren) {
   return (
-    <Card style={[styles.list, style]} {...viewProps}>
+    <Card style={styles.list}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child, index) => (

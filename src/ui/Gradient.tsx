@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient'
+import type { PropsWithChildren } from 'react'
 import { StyleSheet, type ViewProps } from 'react-native'
 import { RADII, SPACING } from '../theme/layout'
 import { useTheme } from '../theme/ThemeProvider'
@@ -16,8 +17,8 @@ export function Gradient(viewProps: ViewProps) {
 }
 
 /** For the primary figure of a screen. Use at most one per screen. */
-export function GradientCard({ style, ...viewProps }: ViewProps) {
-  return <Gradient style={[styles.card, style]} {...viewProps} />
+export function GradientCard({ children }: PropsWithChildren) {
+  return <Gradient style={styles.card}>{children}</Gradient>
 }
 
 const styles = StyleSheet.create({

@@ -11,16 +11,14 @@ interface Props {
   onPress: () => void
   variant?: 'outlined' | 'plain'
   color?: ColorName
-  disabled?: boolean
 }
 
-export function IconButton({ icon, label, onPress, variant = 'outlined', color, disabled }: Props) {
+export function IconButton({ icon, label, onPress, variant = 'outlined', color }: Props) {
   const { colors } = useTheme()
   const outline = { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface }
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled}
       onPress={() => onPress()}
       style={[styles.button, variant === 'outlined' && outline]}
     >

@@ -15,7 +15,6 @@ interface Props {
   color?: ColorName
   icon?: IconGlyph
   hasChevron?: boolean
-  disabled?: boolean
 }
 
 export function TextButton({
@@ -26,15 +25,9 @@ export function TextButton({
   color = 'accent',
   icon,
   hasChevron,
-  disabled,
 }: Props) {
   return (
-    <Touchable
-      aria-label={spokenLabel}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={styles.button}
-    >
+    <Touchable aria-label={spokenLabel} onPress={() => onPress()} style={styles.button}>
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text variant={variant} color={color} style={styles.label}>
         {label}
