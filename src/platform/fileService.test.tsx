@@ -36,13 +36,23 @@ it('deletes the previous export', async () => {
   expect([firstFile.exists, getSharedFile().exists]).toEqual([false, true])
 })
 
-it('reads a picked file and deletes its cached copy', async () => {
-  const cachedCopy = await createCacheFile('picked.json', '{}')
-  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [cachedCopy] })
+describe('with a picked file', () => {
+  let cachedCopy
 
-  const text = await fileService.pickTextFile(jest.fn())
+  beforeEach(async () => {
+    cachedCopy = await createCacheFile('picked.json', '{}')
+    jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [cachedCopy] })
+  })
 
-  expect([text, cachedCopy.exists]).toEqual(['{}', false])
+  it('resolves its text', async () => {
+    expect(await fileService.pickTextFile(jest.fn())).toBe('{}')
+  })
+
+  it('deletes its cached copy', async () => {
+    await fileService.pickTextFile(jest.fn())
+
+    expect(cachedCopy.exists).toBe(false)
+  })
 })
 
 it('resolves null when the picker is cancelled', async () => {

@@ -105,15 +105,24 @@ describe('letter picker', () => {
     expect(getButton('Art, Fall, grade missing')).toBeOnTheScreen()
   })
 
-  it('shows the stored grade and an error when saving fails', async () => {
-    const { database } = await openGrid()
-    database.shouldFail = (sql) => sql.startsWith('INSERT')
-    await pressButton('Art, Fall, no grade')
+  describe('when saving fails', () => {
+    beforeEach(async () => {
+      const { database } = await openGrid()
+      database.shouldFail = (sql) => sql.startsWith('INSERT')
+      await pressButton('Art, Fall, no grade')
 
-    await pressButton('B')
+      await pressButton('B')
+    })
 
-    expect(await screen.findByRole('alert', { name: /couldn’t be saved/ })).toBeOnTheScreen()
-    expect(getButton('Art, Fall, no grade')).toBeOnTheScreen()
+    it('shows an error', async () => {
+      expect(await screen.findByRole('alert', { name: /couldn’t be saved/ })).toBeOnTheScreen()
+    })
+
+    it('shows the stored grade', async () => {
+      await screen.findByRole('alert')
+
+      expect(getButton('Art, Fall, no grade')).toBeOnTheScreen()
+    })
   })
 
   it('keeps a grade across a relaunch', async () => {

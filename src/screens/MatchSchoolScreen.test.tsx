@@ -29,7 +29,7 @@ it('stores the previous rule set again on Undo', async () => {
   expect((await loadRecord(database)).ruleSet.plusMinus).toBe(false)
 })
 
-it('shows five results until Show all is pressed', async () => {
+it('shows five results initially', async () => {
   await typeText(FIELD_LABEL, '3.3')
 
   expect(screen.getAllByRole('radio', { name: /-point/ })).toHaveLength(5)

@@ -10,18 +10,25 @@ import { createStoreBilling } from '../platform/storeBilling'
 
 const SUBSCRIBE_LABEL = 'Subscribe for $14.99 a year'
 
-it.each([
+describe.each([
   ['offline', /^Store unavailable, try again$/],
   ['refuse', /declined the purchase/],
   ['pending', /Waiting for approval/],
-])('stays usable with a message after a purchase in mode %s', async (mode, expectedMessage) => {
-  const { billing } = await renderApp({ ownedProduct: null })
-  billing.updateSettings({ mode })
+])('after a purchase in mode %s', (mode, expectedMessage) => {
+  beforeEach(async () => {
+    const { billing } = await renderApp({ ownedProduct: null })
+    billing.updateSettings({ mode })
 
-  await pressButton(SUBSCRIBE_LABEL)
+    await pressButton(SUBSCRIBE_LABEL)
+  })
 
-  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage)
-  expect(getButton(SUBSCRIBE_LABEL)).toBeEnabled()
+  it('shows the outcome', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage)
+  })
+
+  it('keeps the purchase button enabled', () => {
+    expect(getButton(SUBSCRIBE_LABEL)).toBeEnabled()
+  })
 })
 
 it('shows no message after a cancelled purchase', async () => {

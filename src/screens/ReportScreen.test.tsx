@@ -40,10 +40,15 @@ describe.each([
     failureMessage: /wasn’t shared/,
   },
 ])('$label', ({ label, getExportCall, expectedArguments, successMessage, failureMessage }) => {
-  it('exports the captured page and shows success', async () => {
+  it('exports the captured page', async () => {
     await pressButton(label)
 
     expect(getExportCall()).toHaveBeenCalledWith(...expectedArguments)
+  })
+
+  it('shows success', async () => {
+    await pressButton(label)
+
     expect(screen.getByRole('alert')).toHaveTextContent(successMessage)
   })
 

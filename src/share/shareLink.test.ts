@@ -24,7 +24,7 @@ it('round-trips any payload, with names in any script', () => {
   fc.assert(property, PROPERTY_OPTIONS)
 })
 
-it('throws for no string', () => {
+it('does not throw for any string', () => {
   const text = fc.oneof(
     fc.string({ unit: 'binary' }),
     fc.stringMatching(/^[\w-]*$/).map((data) => `capward://share?data=${data}`),

@@ -23,13 +23,13 @@ it('counts a term once through lock, unlock and lock', async () => {
 })
 
 it.each([
-  ['only a live grade', { categories: [{ scores: [{ earned: 90 }] }] }, false],
-  ['a P but no pass/fail', { finalLetter: 'P' }, false],
-  ['a final percent of 0', { finalPercent: 0 }, true],
-  ['no grade but pass/fail', { passFail: true }, true],
+  ['only a live grade', false, { categories: [{ scores: [{ earned: 90 }] }] }],
+  ['a P but no pass/fail', false, { finalLetter: 'P' }],
+  ['a final percent of 0', true, { finalPercent: 0 }],
+  ['no grade but pass/fail', true, { passFail: true }],
 ])(
-  'for a course with %s resolves lockTerm as expected',
-  async (_description, courseSpec, expectedIsLocked) => {
+  'for a course with %s resolves lockTerm to %s',
+  async (_description, expectedIsLocked, courseSpec) => {
     const record = buildFirstTermRecord([courseSpec])
     const { store } = await createTestStore(record)
 

@@ -17,10 +17,15 @@ async function pickFileInSettings(text) {
   return device
 }
 
-it('shows what the backup holds before it writes anything', async () => {
-  const { database } = await pickFileInSettings(backupText)
+it('shows what the backup holds', async () => {
+  await pickFileInSettings(backupText)
 
   expect(screen.getByText('11th grade · 3.99 weighted · 3.66 unweighted')).toBeOnTheScreen()
+})
+
+it('writes nothing before the confirmation', async () => {
+  const { database } = await pickFileInSettings(backupText)
+
   expect(database.statements).toEqual([])
 })
 
