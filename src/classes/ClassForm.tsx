@@ -7,6 +7,7 @@ import { toggleItem } from '../model/lists'
 import type { Term } from '../model/term'
 import { LEVEL_LABELS } from '../rules/ruleLabels'
 import { getTermName } from '../terms/termLabels'
+import { hasUnlockedTerm } from '../terms/termQueries'
 import { ListCard } from '../ui/Card'
 import { Chip } from '../ui/Chip'
 import { FieldError, FieldLabel } from '../ui/FieldText'
@@ -50,7 +51,7 @@ export function ClassForm({ row, initialDetails, terms, onSubmit, onDelete }: Pr
     setValue('level', level === inferLevel(defaultValues.name) ? defaultValues.level : level)
   }
 
-  if (terms.every((term) => term.status === 'locked')) {
+  if (!hasUnlockedTerm(terms)) {
     return (
       <Notice
         tone="neutral"

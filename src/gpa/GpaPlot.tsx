@@ -29,6 +29,7 @@ export function GpaPlot({ layout, colors, scale = 1, selectedIndex = null }: Pro
     fontFamily: FONT_FAMILY.medium,
     fontSize: 12 * scale,
   }
+  const seriesProps = { layout, colors, scale, selectedIndex }
   const selectedPoint = selectedIndex === null ? undefined : points[selectedIndex]
   const baseline = points.map(({ x }) => `${x},${plotBottom}`).reverse()
 
@@ -63,20 +64,8 @@ export function GpaPlot({ layout, colors, scale = 1, selectedIndex = null }: Pro
           stroke={colors.borderStrong}
         />
       )}
-      <Series
-        kind="unweighted"
-        layout={layout}
-        colors={colors}
-        scale={scale}
-        selectedIndex={selectedIndex}
-      />
-      <Series
-        kind="weighted"
-        layout={layout}
-        colors={colors}
-        scale={scale}
-        selectedIndex={selectedIndex}
-      />
+      <Series kind="unweighted" {...seriesProps} />
+      <Series kind="weighted" {...seriesProps} />
       {points
         .filter(({ axisLabel }) => axisLabel !== null)
         .map(({ term, x, axisLabel }) => (

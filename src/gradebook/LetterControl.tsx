@@ -1,7 +1,6 @@
 import type { PassingLetter } from '../model/letter'
-import type { RuleSet } from '../model/ruleSet'
+import { listCutoffs, type RuleSet } from '../model/ruleSet'
 import { formatLetter, formatSpokenLetter } from '../rules/letterLabels'
-import { listCutoffs } from '../rules/letters'
 import { SectionHeader } from '../ui/SectionHeader'
 import { SegmentedControl } from '../ui/SegmentedControl'
 

@@ -2,14 +2,9 @@ import { formatDecimal, formatRequiredPercent } from '../format/numbers'
 import { formatList } from '../format/text'
 import type { Category } from '../model/category'
 import type { Course } from '../model/course'
-import type { RuleSet } from '../model/ruleSet'
+import { listCutoffs, type LetterCutoff, type RuleSet } from '../model/ruleSet'
 import { formatLetterWithArticle } from '../rules/letterLabels'
-import {
-  findNextCutoff,
-  getLetterForPercent,
-  listCutoffs,
-  type LetterCutoff,
-} from '../rules/letters'
+import { findNextCutoff, getLetterForPercent } from '../rules/letters'
 import { sumWeights } from './categoryWeights'
 import { getFinalGrade } from './courseGrade'
 import { calculateCategoryPercent, calculateCoursePercent } from './coursePercent'

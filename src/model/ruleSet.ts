@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { createRangeSchema } from './fields'
-import { PASSING_LETTERS, passingLetterSchema } from './letter'
+import { PASSING_LETTERS, passingLetterSchema, type PassingLetter } from './letter'
 
 export const MAX_LETTER_POINTS = 5
 const MAX_BONUS = 3
@@ -33,22 +33,33 @@ export const ruleSetFieldsSchema = z.object({
 export type RuleSet = z.infer<typeof ruleSetFieldsSchema>
 export type Scale = RuleSet['scale']
 
+export interface LetterCutoff {
+  letter: PassingLetter
+  cutoffPct: number
+}
+
+/** The passing letters that the school uses, from highest to lowest. */
+export function listCutoffs({ letterCutoffs }: Pick<RuleSet, 'letterCutoffs'>): LetterCutoff[] {
+  return PASSING_LETTERS.flatMap((letter) => {
+    const cutoffPct = letterCutoffs[letter]
+    return cutoffPct === undefined ? [] : [{ letter, cutoffPct }]
+  })
+}
+
 function checkLetterOrder({ letterCutoffs, letterPoints }: RuleSet, context: z.RefinementCtx) {
   const addIssue = (path: string[], message: string) =>
     context.addIssue({ code: 'custom', path, message })
-  const enabledLetters = PASSING_LETTERS.flatMap((letter) => {
-    const cutoffPct = letterCutoffs[letter]
-    return cutoffPct === undefined ? [] : [{ letter, cutoffPct, points: letterPoints[letter] }]
-  })
+  const cutoffs = listCutoffs({ letterCutoffs })
 
-  if (enabledLetters.length === 0) addIssue(['letterCutoffs', 'A'], 'Keep at least one letter on.')
-  enabledLetters.forEach(({ letter, cutoffPct, points }, index) => {
-    const higher = enabledLetters[index - 1]
-    if (higher && cutoffPct >= higher.cutoffPct) {
+  if (cutoffs.length === 0) addIssue(['letterCutoffs', 'A'], 'Keep at least one letter on.')
+  cutoffs.forEach(({ letter, cutoffPct }, index) => {
+    const higher = cutoffs[index - 1]
+    if (!higher) return
+    if (cutoffPct >= higher.cutoffPct) {
       addIssue(['letterCutoffs', letter], `Must be below ${higher.cutoffPct}.`)
     }
-    if (higher && points > higher.points) {
-      addIssue(['letterPoints', letter], `Must be ${higher.points} or less.`)
+    if (letterPoints[letter] > letterPoints[higher.letter]) {
+      addIssue(['letterPoints', letter], `Must be ${letterPoints[higher.letter]} or less.`)
     }
   })
 }

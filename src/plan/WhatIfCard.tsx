@@ -6,7 +6,7 @@ import type { RuleSet } from '../model/ruleSet'
 import { formatLetter } from '../rules/letterLabels'
 import { listLetters, resolveLetter } from '../rules/letters'
 import { LEVEL_LABELS } from '../rules/ruleLabels'
-import { YEAR_NAMES } from '../terms/termLabels'
+import { formatYearName } from '../terms/termLabels'
 import { SPACING } from '../theme/layout'
 import { Card } from '../ui/Card'
 import { Row } from '../ui/Stack'
@@ -61,7 +61,7 @@ export const WhatIfCard = memo(function WhatIfCard({
           <Tag label={previousValues.length > 0 ? `Was ${previousValues.join(', ')}` : 'Changed'} />
         ) : (
           <Text variant="footnote" color="textMuted" isCompact>
-            {isUniform ? `${YEAR_NAMES[year]} year` : 'Varies by term'}
+            {isUniform ? formatYearName(year) : 'Varies by term'}
           </Text>
         )}
       </Row>

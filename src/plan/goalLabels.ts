@@ -19,9 +19,9 @@ const STATE_TAGS: Record<GoalStatus['state'], TagProps> = {
 
 /** A GPA that is below `targetGpa` but would round to it gets three decimals, rounded down. */
 export function formatGpaAgainstGoal(gpa: number, targetGpa: number | null): string {
-  const looksReached =
+  const roundsUpToTarget =
     targetGpa !== null && !isAtLeast(gpa, targetGpa) && formatGpa(gpa) === formatGpa(targetGpa)
-  return looksReached ? roundDown(gpa, 3).toFixed(3) : formatGpa(gpa)
+  return roundsUpToTarget ? roundDown(gpa, 3).toFixed(3) : formatGpa(gpa)
 }
 
 function isEarned({ earnedGpa }: Plan, { kind, targetGpa }: GoalStatus): boolean {

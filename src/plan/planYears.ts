@@ -2,7 +2,7 @@ import { listClassRows } from '../classes/classRows'
 import { formatClassCount, formatCount, joinDetails } from '../format/text'
 import { sumBy } from '../model/lists'
 import { SCHOOL_YEARS, type SchoolYear, type Term } from '../model/term'
-import { getTermName, YEAR_NAMES } from '../terms/termLabels'
+import { formatYearName, getTermName, YEAR_NAMES } from '../terms/termLabels'
 import { getCurrentTerm, listTermCourses, listYearTerms } from '../terms/termQueries'
 
 interface PlanYear {
@@ -14,7 +14,7 @@ interface PlanYear {
 }
 
 function getPartialYearTitle(year: SchoolYear, [firstTerm, ...laterTerms]: Term[]): string {
-  if (!firstTerm || laterTerms.length > 0) return `Rest of ${YEAR_NAMES[year].toLowerCase()} year`
+  if (!firstTerm || laterTerms.length > 0) return `Rest of ${formatYearName(year).toLowerCase()}`
   const termName = getTermName(firstTerm)
   return `${YEAR_NAMES[year]} ${firstTerm.kind === 'quarter' ? termName : termName.toLowerCase()}`
 }
@@ -33,8 +33,7 @@ export function listPlanYears(allTerms: Term[]): PlanYear[] {
   return SCHOOL_YEARS.flatMap((year) => {
     const terms = listYearTerms(allTerms, year).filter((term) => term.status === 'planned')
     if (terms.length === 0) return []
-    const title =
-      year === currentYear ? getPartialYearTitle(year, terms) : `${YEAR_NAMES[year]} year`
+    const title = year === currentYear ? getPartialYearTitle(year, terms) : formatYearName(year)
     return { year, title, subtitle: describeWorkload(terms), terms }
   })
 }

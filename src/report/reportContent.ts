@@ -18,7 +18,7 @@ import {
   describeWeighting,
   LEVEL_ABBREVIATIONS,
 } from '../rules/ruleLabels'
-import { formatGradeLevel, getTermShortName, YEAR_NAMES } from '../terms/termLabels'
+import { formatGradeLevel, formatYearName, getTermShortName } from '../terms/termLabels'
 import { getCurrentTerm, listYearTerms } from '../terms/termQueries'
 import { MAX_ROWS_PER_YEAR } from './pageLayout'
 
@@ -92,7 +92,7 @@ export function buildReportContent(record: StudentRecord): ReportContent {
   const { ruleSet, goal } = record
   const { currentGpa, transcriptGpa, termResults } = buildGpaBreakdown(record)
   return {
-    yearName: `${YEAR_NAMES[getCurrentTerm(record.terms).year]} year`,
+    yearName: formatYearName(getCurrentTerm(record.terms).year),
     figures: GPA_KINDS.map((kind) => {
       const targetGpa = getGoalTarget(goal, kind)
       return {

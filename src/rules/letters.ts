@@ -1,19 +1,6 @@
 import { removeFloatNoise } from '../format/rounding'
-import { PASSING_LETTERS, type Letter, type PassingLetter } from '../model/letter'
-import type { RuleSet } from '../model/ruleSet'
-
-export interface LetterCutoff {
-  letter: PassingLetter
-  cutoffPct: number
-}
-
-/** The passing letters that the school uses, from highest to lowest. */
-export function listCutoffs({ letterCutoffs }: Pick<RuleSet, 'letterCutoffs'>): LetterCutoff[] {
-  return PASSING_LETTERS.flatMap((letter) => {
-    const cutoffPct = letterCutoffs[letter]
-    return cutoffPct === undefined ? [] : [{ letter, cutoffPct }]
-  })
-}
+import { PASSING_LETTERS, type Letter } from '../model/letter'
+import { listCutoffs, type LetterCutoff, type RuleSet } from '../model/ruleSet'
 
 /** The letters that the school uses, from highest to F. */
 export function listLetters(ruleSet: RuleSet): Letter[] {

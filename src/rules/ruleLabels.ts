@@ -1,9 +1,8 @@
 import { formatPoints } from '../format/numbers'
 import type { Level } from '../model/course'
 import type { Letter } from '../model/letter'
-import type { RuleSet, Scale } from '../model/ruleSet'
+import { listCutoffs, type RuleSet, type Scale } from '../model/ruleSet'
 import { formatLetter } from './letterLabels'
-import { listCutoffs } from './letters'
 import { getLetterPoints, getLevelBonus, isBonusLetter } from './points'
 import { DEFAULT_LETTER_POINTS, type RulePreset } from './ruleSets'
 

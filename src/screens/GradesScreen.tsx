@@ -7,7 +7,13 @@ import type { SchoolYear } from '../model/term'
 import { useGpaBreakdown } from '../state/derivedData'
 import { useRecord } from '../state/useRecord'
 import { formatGradeLevel } from '../terms/termLabels'
-import { findSummerTerm, getCurrentTerm, hasCourses, listYearTerms } from '../terms/termQueries'
+import {
+  findSummerTerm,
+  getCurrentTerm,
+  hasCourses,
+  hasUnlockedTerm,
+  listYearTerms,
+} from '../terms/termQueries'
 import { WrapUpLinks } from '../terms/WrapUpLinks'
 import { YearControl } from '../terms/YearControl'
 import { Button } from '../ui/Button'
@@ -56,7 +62,7 @@ export function GradesScreen({ footer }: { footer?: ReactNode }) {
             : 'Pick classes, then tap in grades'
         }
       >
-        {terms.some((term) => term.status !== 'locked') && (
+        {hasUnlockedTerm(terms) && (
           <IconButton icon="add" label="Add classes" onPress={openClassPicker} />
         )}
       </TabTitle>

@@ -12,7 +12,7 @@ import { usePlan } from '../state/derivedData'
 import { useAppStore } from '../state/storeContext'
 import { setCurrentTerm } from '../state/termActions'
 import { useRecord } from '../state/useRecord'
-import { getTermFullName, YEAR_NAMES } from '../terms/termLabels'
+import { formatYearName, getTermFullName } from '../terms/termLabels'
 import { getCurrentTerm, hasCourses, listYearTerms } from '../terms/termQueries'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
@@ -38,7 +38,7 @@ export function HomeScreen() {
 
   const header = (
     <TabTitle
-      title={`${YEAR_NAMES[currentTerm.year]} year`}
+      title={formatYearName(currentTerm.year)}
       subtitle={joinDetails(
         getTermFullName(currentTerm),
         classCount > 0 && formatClassCount(classCount),

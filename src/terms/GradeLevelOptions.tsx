@@ -1,6 +1,6 @@
 import { SCHOOL_YEARS, type SchoolYear } from '../model/term'
 import { OptionCard } from '../ui/OptionCard'
-import { formatGradeLevel, YEAR_NAMES } from './termLabels'
+import { formatGradeLevel, formatYearName } from './termLabels'
 
 interface Props {
   value: SchoolYear
@@ -12,7 +12,7 @@ export function GradeLevelOptions({ value, onChange }: Props) {
     <OptionCard
       key={year}
       title={formatGradeLevel(year)}
-      subtitle={`${YEAR_NAMES[year]} year`}
+      subtitle={formatYearName(year)}
       isSelected={year === value}
       onPress={() => onChange(year)}
     />

@@ -2,7 +2,7 @@ import { joinSpokenParts } from '../format/text'
 import { SCHOOL_YEARS, type SchoolYear, type Term } from '../model/term'
 import { SegmentedControl, type SegmentOption } from '../ui/SegmentedControl'
 import { formatGradeLevel } from './termLabels'
-import { listYearTerms } from './termQueries'
+import { hasUnlockedTerm, listYearTerms } from './termQueries'
 
 interface Props {
   terms: Term[]
@@ -12,7 +12,7 @@ interface Props {
 
 export function YearControl({ terms, value, onChange }: Props) {
   const options = SCHOOL_YEARS.map((year): SegmentOption<SchoolYear> => {
-    const isLocked = listYearTerms(terms, year).every((term) => term.status === 'locked')
+    const isLocked = !hasUnlockedTerm(listYearTerms(terms, year))
     return {
       value: year,
       label: `${year}th`,

@@ -16,6 +16,10 @@ export const TERM_SYSTEM_LABELS: Record<TermSystem, string> = {
   quarter: 'Quarters',
 }
 
+export function formatYearName(year: SchoolYear): string {
+  return `${YEAR_NAMES[year]} year`
+}
+
 export function formatGradeLevel(year: SchoolYear): string {
   return `${year}th grade`
 }

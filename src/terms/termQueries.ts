@@ -42,6 +42,10 @@ export function hasCourses(terms: readonly Term[]): boolean {
   return terms.some((term) => term.courses.length > 0)
 }
 
+export function hasUnlockedTerm(terms: readonly Term[]): boolean {
+  return terms.some((term) => term.status !== 'locked')
+}
+
 export function listTermCourses(terms: readonly Term[]): TermCourse[] {
   return terms.flatMap((term) => term.courses.map((course) => ({ term, course })))
 }

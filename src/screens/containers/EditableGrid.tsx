@@ -5,7 +5,7 @@ import type { CellSelection } from '../../classes/GradeCell'
 import { GradeGrid } from '../../classes/GradeGrid'
 import type { SchoolYear, Term } from '../../model/term'
 import { useRecord } from '../../state/useRecord'
-import { getCurrentTerm, getTermCourse, hasCourses } from '../../terms/termQueries'
+import { getCurrentTerm, getTermCourse, hasCourses, hasUnlockedTerm } from '../../terms/termQueries'
 import { AddRow } from '../../ui/AddRow'
 import { Divider } from '../../ui/Card'
 import { useStableCallback } from '../../ui/useStableCallback'
@@ -26,7 +26,7 @@ export function EditableGrid({ year, terms, cellSelection, onOpenSheet }: Props)
   const record = useRecord()
   const [editedClassId, setEditedClassId] = useState<string | null>(null)
   const [isPickerOpen, setIsPickerOpen] = useState(false)
-  const isEditable = terms.some((term) => term.status !== 'locked')
+  const isEditable = hasUnlockedTerm(terms)
 
   function openClassForm(classId: string) {
     onOpenSheet()
